@@ -1,0 +1,4 @@
+export * from './api';
+export * from './grant';
+export * from './schedule';
+export * from './validity';

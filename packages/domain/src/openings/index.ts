@@ -1,0 +1,2 @@
+export * from './accessEvent';
+export * from './api';
