@@ -1,0 +1,19 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+
+import { createFakePushSender, createFakeSmsSender } from './fakeSenders';
+import { devSecrets } from './secrets';
+import { createFirestore } from '../../functions/src/firestore/createFirestore';
+import type { ServerDependencies } from '../../functions/src/runtime/context';
+
+export function createDevServerDependencies(app: App): ServerDependencies {
+  const firestore = createFirestore(app);
+  return {
+    firestore,
+    auth: getAuth(app),
+    smsSender: createFakeSmsSender(firestore),
+    pushSender: createFakePushSender(firestore),
+    secrets: devSecrets,
+    getTime: Date.now,
+  };
+}

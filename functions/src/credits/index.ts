@@ -1,0 +1,5 @@
+import type { FunctionBuilder } from '../runtime/functionBuilder';
+
+export function createCreditFunctions(builder: FunctionBuilder) {
+  return {};
+}

@@ -1,0 +1,50 @@
+import { DomainError, getMembershipId, isActiveManager, type Membership } from '@soleira/domain';
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { findDocument } from '../firestore/documents';
+import type { CallerContext, ServerContext } from '../runtime/context';
+
+export function getMembershipReference(
+  context: ServerContext,
+  spaceId: string,
+  userId: string
+): DocumentReference<Membership> {
+  return context.collections.memberships.doc(getMembershipId(spaceId, userId));
+}
+
+export function findCallerMembership(
+  context: CallerContext,
+  spaceId: string
+): Promise<Membership | undefined> {
+  return findDocument(context, getMembershipReference(context, spaceId, context.caller.userId));
+}
+
+export async function requireActiveMember(
+  context: CallerContext,
+  spaceId: string
+): Promise<Membership> {
+  const { userId } = context.caller;
+  const membership = await findCallerMembership(context, spaceId);
+  if (!membership || membership.status === 'removed') {
+    throw new DomainError('not_member', `User ${userId} is not a member of space ${spaceId}`);
+  }
+  if (membership.status === 'suspended') {
+    throw new DomainError(
+      'membership_suspended',
+      `User ${userId} is suspended in space ${spaceId}`
+    );
+  }
+  return membership;
+}
+
+/** Pass the transaction scope, so that a concurrent demotion conflicts with the action. */
+export async function requireManager(context: CallerContext, spaceId: string): Promise<Membership> {
+  const membership = await findCallerMembership(context, spaceId);
+  if (!membership || !isActiveManager(membership)) {
+    throw new DomainError(
+      'not_manager',
+      `User ${context.caller.userId} is not an active manager of space ${spaceId}`
+    );
+  }
+  return membership;
+}

@@ -1,0 +1,25 @@
+import type { NotificationTopic, PushPlatform } from '@soleira/domain';
+
+export interface SmsMessage {
+  phone: string;
+  text: string;
+}
+
+export interface SmsSender {
+  /** Throws `sms_not_configured`, naming the missing parameter, if nothing can be sent. */
+  assertConfigured(): void;
+  send(message: SmsMessage): Promise<void>;
+}
+
+export interface PushMessage {
+  /** The APNs or FCM token of one device. */
+  token: string;
+  platform: PushPlatform;
+  title: string;
+  body: string;
+  data: { notificationId: string; spaceId: string; topic: NotificationTopic; refId: string };
+}
+
+export interface PushSender {
+  send(message: PushMessage): Promise<void>;
+}
