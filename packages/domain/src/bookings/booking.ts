@@ -1,6 +1,18 @@
 import { object, type InferType } from 'yup';
 
-import { createEnumField, idField, integerField, textField, timeField } from '../common/fields';
+import {
+  createEnumField,
+  createListField,
+  idField,
+  integerField,
+  textField,
+  timeField,
+} from '../common/fields';
+import type { Membership } from '../members/membership';
+import type { Room } from '../rooms/room';
+
+const BOOKING_STATUSES = ['confirmed', 'cancelled', 'completed'] as const;
+export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 export const bookingSchema = object({
   id: idField,
@@ -8,9 +20,18 @@ export const bookingSchema = object({
   spaceId: idField,
   userId: idField,
   startsAt: timeField,
+  /** For a booking that was ended early, the time of that request. */
   endsAt: timeField,
+  /** Extensions included. */
   creditMinutesCharged: integerField,
-  status: createEnumField(['confirmed', 'cancelled', 'completed']),
+  /** The parts of `creditMinutesCharged` that a monthly allowance paid. */
+  allowanceCharges: createListField(object({ minutes: integerField, expiresAt: timeField })),
+  creditMinutesRefunded: integerField,
+  status: createEnumField(BOOKING_STATUSES),
+  cancelledAt: timeField.nullable(),
+  cancelledBy: idField.nullable(),
+  /** A manager's text; empty if there is none. */
+  cancellationReason: textField,
   roomName: textField,
   spaceName: textField,
   timezone: textField,
@@ -24,5 +45,31 @@ export const bookingSlotSchema = object({
   roomId: idField,
   spaceId: idField,
   startsAt: timeField,
+  /** TTL field. */
+  expiresAt: timeField,
 });
 export type BookingSlot = InferType<typeof bookingSlotSchema>;
+
+/** Builds a confirmed booking with no charge; `fields` override the defaults. */
+export function buildBooking(
+  membership: Membership,
+  room: Pick<Room, 'id' | 'name'>,
+  fields: Pick<Booking, 'id' | 'startsAt' | 'endsAt' | 'createdAt'> & Partial<Booking>
+): Booking {
+  return {
+    roomId: room.id,
+    spaceId: membership.spaceId,
+    userId: membership.userId,
+    creditMinutesCharged: 0,
+    allowanceCharges: [],
+    creditMinutesRefunded: 0,
+    status: 'confirmed',
+    cancelledAt: null,
+    cancelledBy: null,
+    cancellationReason: '',
+    roomName: room.name,
+    spaceName: membership.spaceName,
+    timezone: membership.timezone,
+    ...fields,
+  };
+}

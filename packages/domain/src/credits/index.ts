@@ -1,2 +1,4 @@
+export * from './allowance';
 export * from './api';
+export * from './balance';
 export * from './creditEntry';
