@@ -1,3 +1,6 @@
 export * from './api';
 export * from './lock';
+export * from './lockSettings';
 export * from './lockState';
+export * from './lockStatus';
+export * from './receiptLog';

@@ -13,7 +13,10 @@ export const accessEventSchema = object({
   doorId: idField,
   spaceId: idField,
   userId: idField,
-  grantId: idField,
+  /** Null for a manager's test actuation. */
+  grantId: idField.nullable(),
+  /** Chosen by the phone for each tap. */
+  attemptId: idField,
   /** The member who shared the grant, if it is a share. */
   sharedBy: idField.nullable(),
   channel: createEnumField(CHANNELS),

@@ -1,2 +1,3 @@
 export * from './accessEvent';
 export * from './api';
+export * from './openToken';

@@ -1,0 +1,22 @@
+// The entry point of the server and the lock. The app imports `@soleira/lock-protocol/phone`.
+export * from './crypto/commandCipher';
+export * from './crypto/keys';
+export * from './crypto/pairing';
+export * from './crypto/sealedRecord';
+export * from './crypto/signedRecord';
+export { decodeMessage, encodeMessage } from './encoding/codec';
+export { NONCE_LENGTH } from './encoding/scalars';
+export { decodeBase64, encodeBase64 } from './encoding/text';
+export * from './LockProtocolError';
+export * from './messages/commands';
+export * from './messages/connection';
+export * from './messages/lockRecords';
+export * from './messages/serverRecords';
+export type { Settings } from './messages/settings';
+export * from './messages/sync';
+export * from './messages/tokens';
+export * from './serial';
+export * from './transport/bluetooth';
+export * from './transport/frames';
+export * from './transport/localHttp';
+export type { LockLink, LockLinkListener, LockTransport } from './transport/LockTransport';
