@@ -1,0 +1,2 @@
+export type { Actuation, LockFaults, WifiNetwork } from './lockDevice';
+export * from './LockSimulator';
