@@ -1,5 +1,7 @@
 import {
   assertCoworkingSpace,
+  DomainError,
+  MAX_ROOMS_PER_SPACE,
   removeDuplicateResources,
   type CallableRequest,
   type CallableResponse,
@@ -11,7 +13,7 @@ import { findDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import { requireManager } from '../members/authorization';
 import type { CallerContext } from '../runtime/context';
-import { runTransaction } from '../runtime/transaction';
+import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
 export function createRoom(
   context: CallerContext,
@@ -24,6 +26,7 @@ export function createRoom(
   return runTransaction(context, async (scope) => {
     assertCoworkingSpace(await requireManager(scope, spaceId));
     if (await findDocument(scope, roomReference)) return { roomId };
+    await assertBelowRoomLimit(scope, spaceId);
 
     const room: Room = {
       id: roomId,
@@ -37,4 +40,15 @@ export function createRoom(
     addRoomAuditEntry(scope, room, 'room_created', fields);
     return { roomId };
   });
+}
+
+async function assertBelowRoomLimit(scope: TransactionScope, spaceId: string): Promise<void> {
+  const query = scope.collections.rooms
+    .where('spaceId', '==', spaceId)
+    .where('archivedAt', '==', null);
+  const snapshot = await scope.transaction.get(query.count());
+  if (snapshot.data().count >= MAX_ROOMS_PER_SPACE) {
+    const message = `Space ${spaceId} already has the maximum of ${MAX_ROOMS_PER_SPACE} rooms`;
+    throw new DomainError('room_limit', message, { maxRooms: MAX_ROOMS_PER_SPACE });
+  }
 }

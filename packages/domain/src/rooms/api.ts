@@ -65,6 +65,7 @@ export interface RoomResponses {
 export const roomErrorCodes = {
   residential_space: 'failed-precondition',
   room_archived: 'failed-precondition',
+  room_limit: 'failed-precondition',
   room_photo_limit: 'failed-precondition',
   room_photos_changed: 'failed-precondition',
   block_in_past: 'invalid-argument',

@@ -6,6 +6,8 @@ import { createListField, idField, integerField, textField, timeField } from '..
 import { normalizeSearchText } from '../common/searchText';
 import type { Membership } from '../members/membership';
 
+/** Archived rooms do not count. */
+export const MAX_ROOMS_PER_SPACE = 100;
 export const MAX_ROOM_PHOTOS = 8;
 export const MAX_ROOM_CAPACITY = 100;
 export const MAX_ROOM_RESOURCES = 20;

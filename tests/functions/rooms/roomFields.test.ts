@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+
+import { insertMember, insertRoom, insertSpace } from '../../../dev/fixtures/documents';
+import { expectRefusal } from '../../support/testServer';
+import { createBookingScenario } from '../bookings/bookingScenario';
+
+const ROOM_FIELDS = { name: 'Jatobá Room', capacity: 20, resources: ['TV'], creditsPerHour: 2 };
+
+async function setUpRoom(options) {
+  const scenario = await createBookingScenario(options);
+  const { server, space, room, manager } = scenario;
+  const request = { requestId: randomUUID(), spaceId: space.id, ...ROOM_FIELDS };
+  return {
+    ...scenario,
+    createRoom: (fields, caller = manager) =>
+      server.callAs(caller, 'createRoom', { ...request, ...fields }),
+    updateRoom: (fields, caller = manager) =>
+      server.callAs(caller, 'updateRoom', { roomId: room.id, ...fields }),
+  };
+}
+
+describe('createRoom', () => {
+  it('stores the room', async () => {
+    const { server, space, createRoom } = await setUpRoom();
+
+    const { roomId } = await createRoom();
+
+    expect(await server.readDocument('rooms', roomId)).toMatchObject({
+      ...ROOM_FIELDS,
+      spaceId: space.id,
+      archivedAt: null,
+    });
+  });
+
+  it('logs a repeated request once', async () => {
+    const { server, createRoom } = await setUpRoom();
+
+    await createRoom();
+    const { roomId } = await createRoom();
+
+    expect(await server.listDocuments('auditEntries')).toMatchObject([
+      { action: 'room_created', targetId: roomId },
+    ]);
+  });
+
+  it('merges resources that differ in spacing, letter case or accents', async () => {
+    const { server, createRoom } = await setUpRoom();
+
+    const { roomId } = await createRoom({ resources: [' Café', 'TV', 'cafe ', 'tv'] });
+
+    expect((await server.readDocument('rooms', roomId)).resources).toEqual(['Café', 'TV']);
+  });
+
+  it('refuses a 101st room', async () => {
+    const { server, space, createRoom } = await setUpRoom();
+    await Promise.all(Array.from({ length: 99 }, () => insertRoom(server, space)));
+
+    await expectRefusal(createRoom(), 'failed-precondition', 'room_limit');
+  });
+
+  it('refuses a residential space', async () => {
+    const { createRoom } = await setUpRoom({ spaceFields: { kind: 'residential' } });
+
+    await expectRefusal(createRoom(), 'failed-precondition', 'residential_space');
+  });
+
+  it('refuses a member', async () => {
+    const { member, createRoom } = await setUpRoom();
+
+    await expectRefusal(createRoom({}, member), 'permission-denied', 'not_manager');
+  });
+});
+
+describe('updateRoom', () => {
+  it('changes only the given fields', async () => {
+    const { server, room, updateRoom } = await setUpRoom();
+
+    await updateRoom({ capacity: 12 });
+
+    expect(await server.readDocument('rooms', room.id)).toEqual({ ...room, capacity: 12 });
+  });
+
+  it('logs only the values that changed', async () => {
+    const { server, room, updateRoom } = await setUpRoom();
+
+    await updateRoom({ name: room.name, resources: room.resources, capacity: 12 });
+
+    const [entry] = await server.listDocuments('auditEntries');
+    expect(entry.changes).toEqual({ capacity: 12 });
+  });
+
+  it('renames upcoming bookings', async () => {
+    const { server, bookRoom, updateRoom } = await setUpRoom();
+    const bookingId = await bookRoom('10:00-11:00');
+
+    await updateRoom({ name: 'Boardroom' });
+
+    expect((await server.readDocument('bookings', bookingId)).roomName).toBe('Boardroom');
+  });
+
+  it("refuses another space's manager", async () => {
+    const { server, updateRoom } = await setUpRoom();
+    const caller = await insertMember(server, await insertSpace(server), { role: 'manager' });
+
+    await expectRefusal(updateRoom({ capacity: 12 }, caller), 'permission-denied', 'not_manager');
+  });
+});
