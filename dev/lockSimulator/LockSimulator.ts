@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import {
   encodeAdvertisement,
@@ -22,6 +22,7 @@ import {
 import { isAccessPointActive, isInPairingMode } from './pairing';
 import { pollServer, type PostSyncRequest } from './pollServer';
 import { runSyncLoop } from './syncLoop';
+import { generateRandomBytes } from '../../functions/src/locks/randomBytes';
 import { devSecrets } from '../functions/secrets';
 
 export const SAMPLE_WIFI_NETWORK: WifiNetwork = { ssid: 'Casa Paulista', password: 'cafezinho' };
@@ -38,10 +39,6 @@ export interface LockSimulatorOptions {
   /** The networks in range. */
   wifiNetworks?: WifiNetwork[];
   localAddress?: string;
-}
-
-export function generateRandomBytes(byteCount: number): Uint8Array {
-  return new Uint8Array(randomBytes(byteCount));
 }
 
 /** The reference lock. It starts unclaimed, and learns everything from the bytes that it receives. */

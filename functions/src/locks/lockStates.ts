@@ -5,7 +5,7 @@ import {
   type LockStateAdditions,
 } from '@soleira/domain';
 
-import { findDocuments } from '../firestore/documents';
+import { findDocument, findDocuments } from '../firestore/documents';
 import type { TransactionScope } from '../runtime/transaction';
 
 export interface LockStateChange extends LockStateAdditions {
@@ -28,11 +28,32 @@ export async function advanceLockStates(
   );
   const statesByDoorId = new Map(storedStates.map((state) => [state.id, state]));
 
-  for (const { doorId, spaceId, ...additions } of changes) {
-    const state = statesByDoorId.get(doorId) ?? buildInitialLockState(doorId, spaceId);
-    const nextState = advanceLockState(state, additions, scope.now);
-    statesByDoorId.set(doorId, nextState);
-    scope.transaction.set(lockStates.doc(doorId), nextState);
+  for (const change of changes) {
+    statesByDoorId.set(
+      change.doorId,
+      writeNextState(scope, statesByDoorId.get(change.doorId), change)
+    );
   }
   return statesByDoorId;
+}
+
+/** Advances one door's LockState without new entries, which makes phones refresh their tokens. */
+export async function advanceDoorLockState(
+  scope: TransactionScope,
+  doorId: string,
+  spaceId: string
+): Promise<LockState> {
+  const storedState = await findDocument(scope, scope.collections.lockStates.doc(doorId));
+  return writeNextState(scope, storedState, { doorId, spaceId });
+}
+
+function writeNextState(
+  scope: TransactionScope,
+  storedState: LockState | undefined,
+  { doorId, spaceId, ...additions }: LockStateChange
+): LockState {
+  const state = storedState ?? buildInitialLockState(doorId, spaceId);
+  const nextState = advanceLockState(state, additions, scope.now);
+  scope.transaction.set(scope.collections.lockStates.doc(doorId), nextState);
+  return nextState;
 }

@@ -1,5 +1,15 @@
+import { issueOpenTokens } from './issueOpenTokens';
+import { openDoor } from './openDoor';
+import { signLockTime } from './signLockTime';
+import { uploadAccessEvents } from './uploadAccessEvents';
 import type { FunctionBuilder } from '../runtime/functionBuilder';
 
 export function createOpeningFunctions(builder: FunctionBuilder) {
-  return {};
+  return {
+    issueOpenTokens: builder.buildCallable('issueOpenTokens', issueOpenTokens),
+    // A cold start would take much of the 8 s that an opening has.
+    openDoor: builder.buildCallable('openDoor', openDoor, { minInstances: 1, timeoutSeconds: 30 }),
+    signLockTime: builder.buildCallable('signLockTime', signLockTime),
+    uploadAccessEvents: builder.buildCallable('uploadAccessEvents', uploadAccessEvents),
+  };
 }

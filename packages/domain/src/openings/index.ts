@@ -1,3 +1,4 @@
 export * from './accessEvent';
 export * from './api';
 export * from './openToken';
+export * from './withdrawal';

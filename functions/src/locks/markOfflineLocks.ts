@@ -1,0 +1,35 @@
+import { isLockPolling, LOCK_OFFLINE_TIMEOUT_MS } from '@soleira/domain';
+
+import { alertManagers } from './alertManagers';
+import { advanceDoorLockState } from './lockStates';
+import { toTimestamp } from '../firestore/collections';
+import { queryPages, requireDocument, updateDocument } from '../firestore/documents';
+import type { ServerContext } from '../runtime/context';
+import { runTransaction } from '../runtime/transaction';
+
+const PAGE_SIZE = 50;
+
+/** Managers hear once per outage, because only the lock's next poll sets `wifiConnected` again. */
+export async function markOfflineLocks(context: ServerContext): Promise<void> {
+  const query = context.collections.locks
+    .where('wifiConnected', '==', true)
+    .where('lastPolledAt', '<=', toTimestamp(context.getTime() - LOCK_OFFLINE_TIMEOUT_MS))
+    .orderBy('lastPolledAt');
+
+  for await (const locks of queryPages(query, PAGE_SIZE)) {
+    await Promise.all(locks.map((lock) => markLockOffline(context, lock.id)));
+  }
+}
+
+function markLockOffline(context: ServerContext, lockId: string): Promise<void> {
+  const lockReference = context.collections.locks.doc(lockId);
+
+  return runTransaction(context, async (scope) => {
+    const lock = await requireDocument(scope, lockReference);
+    if (!lock.wifiConnected || isLockPolling(lock, scope.now)) return;
+
+    if (lock.doorId !== null) await advanceDoorLockState(scope, lock.doorId, lock.spaceId);
+    updateDocument(scope.transaction, lockReference, { wifiConnected: false });
+    if (lock.setupCompletedAt !== null) await alertManagers(scope, lock, 'lock_offline');
+  });
+}
