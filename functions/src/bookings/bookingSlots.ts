@@ -6,9 +6,9 @@ import {
   type TimeInterval,
 } from '@soleira/domain';
 
-import { isAlreadyExistsError } from '../firestore/documents';
+import { findDocuments, isAlreadyExistsError } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
-import type { CallerContext } from '../runtime/context';
+import type { CallerContext, ServerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
 const SLOT_RETENTION_MS = 7 * DAY_MS;
@@ -48,12 +48,24 @@ export async function runSlotTransaction<Result>(
   try {
     return await runTransaction(context, execute);
   } catch (error) {
-    if (!isAlreadyExistsError(error)) throw error;
-    throw new DomainError(
-      'slot_taken',
-      'Slot just taken: the interval overlaps a booking or block'
-    );
+    throw isAlreadyExistsError(error) ? createSlotTakenError() : error;
   }
+}
+
+/** Reads outside any transaction, so it takes no locks. Throws `slot_taken`. */
+export async function assertSlotsFree(
+  { firestore, collections }: ServerContext,
+  intervals: RoomInterval[]
+): Promise<void> {
+  const references = intervals
+    .flatMap(buildSlots)
+    .map(({ id }) => collections.bookingSlots.doc(id));
+  const takenSlots = await findDocuments({ firestore }, references);
+  if (takenSlots.length > 0) throw createSlotTakenError();
+}
+
+function createSlotTakenError(): DomainError {
+  return new DomainError('slot_taken', 'Slot just taken: the interval overlaps a booking or block');
 }
 
 function buildSlots(interval: RoomInterval): BookingSlot[] {

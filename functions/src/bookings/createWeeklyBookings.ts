@@ -9,7 +9,7 @@ import {
 
 import { addBooking } from './addBooking';
 import { buildConfirmationContent } from './bookingNotifications';
-import { runSlotTransaction } from './bookingSlots';
+import { assertSlotsFree, runSlotTransaction } from './bookingSlots';
 import { openCreditLedger } from '../credits/creditLedger';
 import { findDocuments, requireDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
@@ -34,8 +34,10 @@ export function createWeeklyBookings(
       id: deriveBookingId(caller.userId, requestId, index),
     }));
   const bookingReferences = occurrences.map(({ id }) => collections.bookings.doc(id));
+  let attemptCount = 0;
 
   return runSlotTransaction(context, async (scope) => {
+    attemptCount += 1;
     const room = await requireDocument(scope, collections.rooms.doc(roomId));
     const [membership, storedBookings, space, doors, recipient] = await Promise.all([
       requireActiveMember(scope, room.spaceId),
@@ -47,13 +49,20 @@ export function createWeeklyBookings(
     if (storedBookings.length > 0) return { bookingIds: storedBookings.map(({ id }) => id) };
     assertRoomNotArchived(room);
 
-    const ledger = openCreditLedger(scope, membership);
-    const [firstBooking, ...repeats] = occurrences.map(({ id, weekOffset }) => {
+    const intervals = occurrences.map(({ id, weekOffset }) => {
       const interval = getWeeklyInterval(firstInterval, weekOffset, space.timezone);
       const violation = findBookingViolation(space, interval, scope.now);
       if (violation) throw violation;
-      return addBooking(scope, ledger, { id, ...interval, room, doors }).booking;
+      return { id, roomId, spaceId: space.id, ...interval };
     });
+    // One member's simultaneous requests abort each other on the membership document. Without
+    // this check, the losers would do so again on every retry.
+    if (attemptCount > 1) await assertSlotsFree(context, intervals);
+
+    const ledger = openCreditLedger(scope, membership);
+    const [firstBooking, ...repeats] = intervals.map(
+      (interval) => addBooking(scope, ledger, { ...interval, room, doors }).booking
+    );
     ledger.saveBalance();
     if (recipient && firstBooking) {
       addNotification(scope, recipient, buildConfirmationContent(firstBooking, repeats));

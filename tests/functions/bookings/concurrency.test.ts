@@ -31,7 +31,7 @@ describe('simultaneous requests', () => {
   });
 
   it('give one slot once to a member who requests it ten times', async () => {
-    const { server, bookRoom } = await createBookingScenario();
+    const { server, bookRoom } = await createBookingScenario({ creditMinutes: 60 });
 
     const outcomes = await countOutcomes(repeatCall(10, () => bookRoom('10:00-11:00')));
 
