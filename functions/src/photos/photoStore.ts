@@ -24,9 +24,12 @@ export function getPhotos(firestore: Firestore): CollectionReference<Photo> {
   return getCollection(firestore, 'photos');
 }
 
-/** Stores a photo and returns its URL. The random id is what protects it from strangers. */
-export function addPhoto(scope: TransactionScope, upload: PhotoUpload): string {
-  const id = randomUUID();
+/** Stores a photo and returns its URL. Only an unguessable `id` protects it from strangers. */
+export function addPhoto(
+  scope: TransactionScope,
+  upload: PhotoUpload,
+  id: string = randomUUID()
+): string {
   scope.transaction.create(getPhotos(scope.firestore).doc(id), {
     id,
     full: decodeJpeg('fullBase64', upload.fullBase64),

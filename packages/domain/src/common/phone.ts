@@ -26,8 +26,12 @@ export function parsePhone(input: string, country = DEFAULT_COUNTRY): PhoneParse
   return { isValid: true, phone: phoneNumber.number };
 }
 
-export function requireMobilePhone(field: string, input: string): string {
-  const result = parsePhone(input);
+export function requireMobilePhone(
+  field: string,
+  input: string,
+  country = DEFAULT_COUNTRY
+): string {
+  const result = parsePhone(input, country);
   if (result.isValid) return result.phone;
   throw new DomainError(
     result.reason,

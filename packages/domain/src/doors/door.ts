@@ -2,6 +2,8 @@ import { object, type InferType } from 'yup';
 
 import { booleanField, idField, textField, timeField } from '../common/fields';
 
+export const MAX_DOORS_PER_SPACE = 200;
+
 export const doorSchema = object({
   id: idField,
   spaceId: idField,

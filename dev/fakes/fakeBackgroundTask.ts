@@ -1,0 +1,5 @@
+import type { BackgroundTaskGateway } from '../../src/gateways/backgroundTask';
+
+export function createFakeBackgroundTask(): BackgroundTaskGateway {
+  return {};
+}

@@ -1,0 +1,11 @@
+import '../src/config/intlPolyfills';
+
+import { createElement } from 'react';
+
+import { registerApp } from '../App';
+import { createDevDependencies } from './app/createDevDependencies';
+import { DevPanel } from './panel/DevPanel';
+
+const { dependencies, phoneState } = createDevDependencies();
+
+registerApp(dependencies, createElement(DevPanel, { phoneState }));

@@ -1,0 +1,7 @@
+import './src/config/intlPolyfills';
+
+import { registerApp } from './App';
+import { createFirebaseServices } from './src/config/firebase';
+import { createNativeGateways } from './src/gateways/createNativeGateways';
+
+registerApp({ firebase: createFirebaseServices(), gateways: createNativeGateways() });

@@ -1,0 +1,29 @@
+import { Icon, Touchable } from '../atoms';
+import { ItemRow, type ItemRowProps } from './ItemRow';
+
+const ICONS = {
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+} as const;
+
+interface CheckRowProps extends Pick<ItemRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
+  isChecked: boolean;
+  onPress: () => void;
+  role?: keyof typeof ICONS;
+}
+
+export function CheckRow({ isChecked, onPress, role = 'checkbox', ...rowProps }: CheckRowProps) {
+  const icon = isChecked ? ICONS[role].checked : ICONS[role].unchecked;
+  return (
+    <Touchable
+      accessibilityRole={role}
+      aria-checked={isChecked}
+      disabled={rowProps.isDisabled}
+      onPress={() => onPress()}>
+      <ItemRow
+        {...rowProps}
+        trailing={<Icon name={icon} size={24} color={isChecked ? 'brand' : 'secondary'} />}
+      />
+    </Touchable>
+  );
+}

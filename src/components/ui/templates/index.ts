@@ -1,0 +1,3 @@
+export * from './ListLayout';
+export * from './ScreenFrame';
+export * from './ScrollLayout';

@@ -1,0 +1,3 @@
+export interface BackgroundTaskGateway {}
+
+export const nativeBackgroundTask: BackgroundTaskGateway = {};

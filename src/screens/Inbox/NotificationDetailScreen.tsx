@@ -1,0 +1,3 @@
+export function NotificationDetailScreen() {
+  return null;
+}

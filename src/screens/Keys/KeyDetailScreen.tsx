@@ -1,0 +1,3 @@
+export function KeyDetailScreen() {
+  return null;
+}

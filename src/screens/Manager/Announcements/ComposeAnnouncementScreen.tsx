@@ -1,0 +1,3 @@
+export function ComposeAnnouncementScreen() {
+  return null;
+}

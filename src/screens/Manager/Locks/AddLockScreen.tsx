@@ -1,0 +1,3 @@
+export function AddLockScreen() {
+  return null;
+}

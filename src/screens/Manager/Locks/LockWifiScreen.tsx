@@ -1,0 +1,3 @@
+export function LockWifiScreen() {
+  return null;
+}

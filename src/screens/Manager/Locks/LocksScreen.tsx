@@ -1,0 +1,3 @@
+export function LocksScreen() {
+  return null;
+}

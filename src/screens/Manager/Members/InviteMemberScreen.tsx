@@ -1,0 +1,3 @@
+export function InviteMemberScreen() {
+  return null;
+}

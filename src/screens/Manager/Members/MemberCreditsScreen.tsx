@@ -1,0 +1,3 @@
+export function MemberCreditsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ManagedRoomsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RepeatBookingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoomDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GrantScheduleScreen() {
+  return null;
+}

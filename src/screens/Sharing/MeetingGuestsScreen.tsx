@@ -1,0 +1,3 @@
+export function MeetingGuestsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareKeyScreen() {
+  return null;
+}

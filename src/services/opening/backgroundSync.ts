@@ -1,0 +1,3 @@
+import type { AppDependencies } from '../runtime';
+
+export function defineBackgroundSync(dependencies: AppDependencies): void {}

@@ -1,0 +1,20 @@
+import { booleanField, createEnumField, LOCALES } from '@soleira/domain';
+import { object, type InferType } from 'yup';
+
+import { createPersistedStore } from './persistedStore';
+import type { ScopedStorage } from './scopedStorage';
+
+const deviceSettingsSchema = object({
+  confirmEachOpening: booleanField,
+  /** Null follows the phone's language. */
+  locale: createEnumField(LOCALES).nullable(),
+});
+export type DeviceSettings = InferType<typeof deviceSettingsSchema>;
+
+export function createDeviceSettingsStore(deviceStorage: ScopedStorage) {
+  return createPersistedStore(deviceStorage, {
+    key: 'settings',
+    schema: deviceSettingsSchema,
+    defaultState: { confirmEachOpening: false, locale: null },
+  });
+}

@@ -1,0 +1,105 @@
+import { execFileSync } from 'node:child_process';
+
+import { screen } from '@testing-library/react-native';
+
+import {
+  generatePhone,
+  insertDoor,
+  insertGrant,
+  insertMember,
+  insertMembership,
+  insertSpace,
+  insertUser,
+} from '../../dev/fixtures/documents';
+import { readLastSignInCode } from '../../dev/fixtures/signInCodes';
+import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
+
+async function requestCode(phone) {
+  createTestPhone().startApp();
+  await enterText('Phone number', phone.replace('+55', ''));
+  await press('Send code');
+  await screen.findByText('Enter your code');
+  return readLastSignInCode(emulator.firestore, phone);
+}
+
+async function signIn(phone) {
+  await enterText('6-digit code', await requestCode(phone));
+}
+
+describe('sign-in', () => {
+  it("shows the member's doors after the correct code", async () => {
+    const space = await insertSpace(emulator);
+    const member = await insertMember(emulator, space);
+    await insertGrant(emulator, member, await insertDoor(emulator, space, { name: 'Garden gate' }));
+
+    await signIn(member.phone);
+
+    expect(await screen.findByText('Garden gate')).toBeVisible();
+  });
+
+  it('admits the manager of a space made with create-space', async () => {
+    const phone = generatePhone();
+    const options = `--project demo-soleira --name Hub --timezone America/Manaus --manager-phone ${phone} --manager-name Rita`;
+    execFileSync('npm', ['run', 'create-space', '--', ...options.split(' ')]);
+
+    await signIn(phone);
+
+    expect(await screen.findByRole('tab', { name: 'Keys', selected: true })).toBeVisible();
+  });
+
+  it('tells a user without access to ask their space', async () => {
+    await signIn((await insertUser(emulator)).phone);
+
+    expect(await screen.findByText('No access yet – ask your space')).toBeVisible();
+  });
+
+  it('opens the tabs as soon as the space adds the user', async () => {
+    const user = await insertUser(emulator);
+    await createTestPhone().startAppAs(user);
+    await screen.findByText('No access yet – ask your space');
+
+    await insertMembership(emulator, await insertSpace(emulator), user);
+
+    expect(await screen.findByRole('tab', { name: 'Keys' })).toBeVisible();
+  });
+
+  it('says how long the number is locked after five wrong codes', async () => {
+    const code = await requestCode((await insertUser(emulator)).phone);
+
+    for (let attemptIndex = 0; attemptIndex < 5; attemptIndex += 1) {
+      await enterText('6-digit code', code === '000000' ? '111111' : '000000');
+      await screen.findByText(/isn’t right|Too many/);
+    }
+
+    expect(screen.getByText('Too many wrong codes. Try again in 15 min.')).toBeVisible();
+  });
+
+  it('disables resending at first', async () => {
+    await requestCode((await insertUser(emulator)).phone);
+
+    expect(screen.getByRole('button', { name: /^Resend in \d+ s$/ })).toBeDisabled();
+  });
+
+  it('shows a mobile saved without the ninth digit as it will be used', async () => {
+    createTestPhone().startApp();
+
+    await enterText('Phone number', '(31) 8765-4321');
+
+    expect(screen.getByText('We’ll text +55 31 98765-4321')).toBeVisible();
+  });
+
+  it('asks to retry when the server is unreachable', async () => {
+    createTestPhone({ isAirplaneMode: true }).startApp();
+
+    await enterText('Phone number', '11987654321');
+    await press('Send code');
+
+    expect(await screen.findByText(/Check your connection and try again/)).toBeVisible();
+  });
+
+  it("follows the phone's language", async () => {
+    createTestPhone({ languageTag: 'pt-BR' }).startApp();
+
+    expect(await screen.findByText('Boas-vindas ao Soleira')).toBeVisible();
+  });
+});
