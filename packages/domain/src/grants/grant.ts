@@ -3,6 +3,7 @@ import { object, type InferType } from 'yup';
 import { weeklyScheduleSchema } from './schedule';
 import { removeDuplicates } from '../common/arrays';
 import {
+  booleanField,
   createEnumField,
   createListField,
   idField,
@@ -14,7 +15,9 @@ import type { Door } from '../doors/door';
 import type { Membership } from '../members/membership';
 import { SPACE_KINDS } from '../spaces/space';
 
-export const GRANT_TYPES = ['membership', 'single_use', 'period', 'permanent'] as const;
+export const SHARE_TYPES = ['single_use', 'period', 'permanent'] as const;
+export type ShareType = (typeof SHARE_TYPES)[number];
+export const GRANT_TYPES = ['membership', ...SHARE_TYPES] as const;
 export type GrantType = (typeof GRANT_TYPES)[number];
 export const LIVE_GRANT_STATUSES = ['pending', 'active'] as const;
 const GRANT_STATUSES = [...LIVE_GRANT_STATUSES, 'declined', 'used', 'expired', 'revoked'] as const;
@@ -39,6 +42,8 @@ export const grantSchema = object({
   endedAt: timeField.nullable(),
   firstOpenedAt: timeField.nullable(),
   bookingId: idField.nullable(),
+  /** A guest's grants with this flag and the same `bookingId` form one invitation. */
+  isMeetingGuest: booleanField,
 
   /** The member who shared this grant; null unless it is a share. */
   sharedBy: idField.nullable(),
@@ -85,6 +90,7 @@ export function buildMemberGrant(
     endedAt: null,
     firstOpenedAt: null,
     bookingId: null,
+    isMeetingGuest: false,
     sharedBy: null,
     parentGrantId: null,
     ancestorGrantIds: [],
@@ -114,6 +120,7 @@ export function buildShareGrant(
     status: 'pending',
     endedAt: null,
     firstOpenedAt: null,
+    isMeetingGuest: false,
     sharedBy: parent.userId,
     parentGrantId: parent.id,
     ancestorGrantIds: [...parent.ancestorGrantIds, parent.id],

@@ -1,7 +1,23 @@
+import { object, string } from 'yup';
+
+import { PUSH_PLATFORMS } from '../accounts/device';
 import type { ErrorCode } from '../common/DomainError';
+import { createEnumField, type EmptyResponse } from '../common/fields';
 
-export const notificationRequestSchemas = {};
+/** Firestore indexes the first 1,500 bytes of a value, and devices are found by their token. */
+const MAX_PUSH_TOKEN_LENGTH = 1024;
+const PUSH_TOKEN_PATTERN = /^[!-~]+$/;
 
-export interface NotificationResponses {}
+export const notificationRequestSchemas = {
+  /** `token` is the APNs or FCM token of the calling device. */
+  registerPushToken: object({
+    token: string().required().max(MAX_PUSH_TOKEN_LENGTH).matches(PUSH_TOKEN_PATTERN),
+    platform: createEnumField(PUSH_PLATFORMS),
+  }),
+};
+
+export interface NotificationResponses {
+  registerPushToken: EmptyResponse;
+}
 
 export const notificationErrorCodes = {} as const satisfies Record<string, ErrorCode>;
