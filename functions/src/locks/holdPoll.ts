@@ -18,6 +18,8 @@ export async function holdPoll(
   lock: Lock,
   response: HttpResponse
 ): Promise<PollUpdate> {
+  if (response.closed) return {};
+
   const update = await waitForResult<PollUpdate>(SYNC_HOLD_MS, (onUpdate, onError) => {
     const endPoll = () => onUpdate({});
     response.once('close', endPoll);

@@ -63,11 +63,14 @@ export async function connectToLock(
     return response;
   }
 
-  async function exchangeMessages(request: LockRequest): Promise<LockResponse> {
+  async function exchangeMessages(
+    request: LockRequest,
+    requestSignal: AbortSignal
+  ): Promise<LockResponse> {
     const message = encodeMessage(requestCodec, request);
     for (const packet of splitIntoPackets(message, link.maxPacketLength)) {
       // The rest of an aborted command must not reach the lock.
-      if (isClosed) break;
+      if (isClosed || requestSignal.aborted) break;
       await link.write(packet);
     }
     return responseQueue.takeResponse();
@@ -78,7 +81,7 @@ export async function connectToLock(
     getRandomBytes,
     incrementCommandCounter: () => ++commandCounter,
     async sendRequest(request, requestSignal) {
-      const exchange = runAbortable(requestSignal, () => exchangeMessages(request));
+      const exchange = runAbortable(requestSignal, () => exchangeMessages(request, requestSignal));
       const response = await exchange.catch(closeAndThrow);
       if (response.type === 'refused') {
         throw new LockProtocolError(
