@@ -1,0 +1,51 @@
+import {
+  creditEntrySchema,
+  type CallableRequest,
+  type CallableResponse,
+  type CreditEntry,
+} from '@soleira/domain';
+import { orderBy, query, where, type Firestore } from 'firebase/firestore';
+
+import { getCollection } from './backend/collections';
+import type { ListQuery } from './backend/liveSources';
+import type { Runtime } from './runtime';
+
+/** A member's ledger, latest first. The caller pages it. */
+export function buildCreditEntriesQuery(
+  firestore: Firestore,
+  spaceId: string,
+  userId: string
+): ListQuery<CreditEntry> {
+  return {
+    key: `creditEntries.${spaceId}.${userId}`,
+    query: query(
+      getCollection(firestore, 'creditEntries'),
+      where('spaceId', '==', spaceId),
+      where('userId', '==', userId),
+      orderBy('createdAt', 'desc')
+    ),
+  };
+}
+
+/** Unlike another member's ledger, the user's own is saved on the phone. */
+export function buildOwnCreditEntriesQuery(
+  firestore: Firestore,
+  spaceId: string,
+  userId: string
+): ListQuery<CreditEntry> {
+  return { ...buildCreditEntriesQuery(firestore, spaceId, userId), schema: creditEntrySchema };
+}
+
+export function adjustCredits(
+  { api }: Runtime,
+  request: Omit<CallableRequest<'adjustCredits'>, 'requestId'>
+): Promise<CallableResponse<'adjustCredits'>> {
+  return api.callWithRequestId('adjustCredits', request);
+}
+
+export function setMonthlyAllowance(
+  { api }: Runtime,
+  request: CallableRequest<'setMonthlyAllowance'>
+): Promise<CallableResponse<'setMonthlyAllowance'>> {
+  return api.callFunction('setMonthlyAllowance', request);
+}
