@@ -2,15 +2,19 @@ import { object, type InferType } from 'yup';
 
 import { booleanField, idField, textField, timeField } from '../common/fields';
 
+/** Archived doors do not count. */
 export const MAX_DOORS_PER_SPACE = 200;
 
 export const doorSchema = object({
   id: idField,
   spaceId: idField,
   name: textField,
+  /** Each booking of this room gets a grant for the door. */
   roomId: idField.nullable(),
   lockId: idField.nullable(),
+  /** A meeting's guests get a grant for the door if the booker can share it. */
   isEntrance: booleanField,
+  /** Applies to new shares; existing ones stay valid. */
   allowsSharing: booleanField,
   allowsGuestInternetOpening: booleanField,
   createdAt: timeField,
@@ -18,16 +22,15 @@ export const doorSchema = object({
 });
 export type Door = InferType<typeof doorSchema>;
 
+export const DEFAULT_DOOR_FIELDS = {
+  roomId: null,
+  isEntrance: false,
+  allowsSharing: true,
+  allowsGuestInternetOpening: true,
+};
+
 export function buildDoor(
   fields: Pick<Door, 'id' | 'spaceId' | 'name' | 'createdAt'> & Partial<Door>
 ): Door {
-  return {
-    roomId: null,
-    lockId: null,
-    isEntrance: false,
-    allowsSharing: true,
-    allowsGuestInternetOpening: true,
-    archivedAt: null,
-    ...fields,
-  };
+  return { ...DEFAULT_DOOR_FIELDS, lockId: null, archivedAt: null, ...fields };
 }

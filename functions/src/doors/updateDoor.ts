@@ -1,0 +1,84 @@
+import {
+  DomainError,
+  type CallableRequest,
+  type CallableResponse,
+  type Door,
+} from '@soleira/domain';
+
+import { createDoorGrantPageQuery, GRANT_PAGE_SIZE } from './doorGrantPages';
+import { addDoorAuditEntry, assertAssignableRoom, requireManagedDoor } from './managedDoors';
+import { buildDoorBookingGrants, listDoorBookingGrants } from '../bookings/doorBookingGrants';
+import { runPagedTransactions } from '../bookings/runPagedTransactions';
+import { queryDocuments, requireDocument, updateDocument } from '../firestore/documents';
+import { revokeGrants } from '../grants/reduceGrants';
+import { advanceDoorLockState } from '../locks/lockStates';
+import type { CallerContext } from '../runtime/context';
+import { runTransaction, type TransactionScope } from '../runtime/transaction';
+
+export async function updateDoor(
+  context: CallerContext,
+  { doorId, ...fields }: CallableRequest<'updateDoor'>
+): Promise<CallableResponse<'updateDoor'>> {
+  await runTransaction(context, async (scope) => {
+    const { door, manager } = await requireManagedDoor(scope, doorId);
+    if (door.archivedAt !== null) {
+      throw new DomainError('door_archived', `Door ${doorId} was archived at ${door.archivedAt}`);
+    }
+    const changes = selectChangedFields(door, fields);
+    if (changes.roomId) await assertAssignableRoom(scope, manager, changes.roomId);
+    if (Object.keys(changes).length > 0) await saveDoorChanges(scope, door, changes);
+  });
+
+  // Also runs for an unchanged name, so that repeating an interrupted request finishes it.
+  if (fields.name !== undefined) {
+    await runPagedTransactions(context, GRANT_PAGE_SIZE, (scope) => renameGrantPage(scope, doorId));
+  }
+  return {};
+}
+
+function selectChangedFields(
+  stored: Record<string, unknown>,
+  fields: Partial<Door>
+): Partial<Door> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== stored[name])
+  );
+}
+
+async function saveDoorChanges(
+  scope: TransactionScope<CallerContext>,
+  door: Door,
+  changes: Partial<Door>
+): Promise<void> {
+  const { transaction, collections } = scope;
+  const [previousBookingGrants, nextBookingGrants] =
+    changes.roomId === undefined
+      ? [[], []]
+      : await Promise.all([
+          listDoorBookingGrants(scope, door.id),
+          buildDoorBookingGrants(scope, { ...door, ...changes }),
+        ]);
+
+  // Either branch advances the LockState, which makes phones refresh their tokens.
+  if (previousBookingGrants.length > 0) {
+    await revokeGrants(scope, previousBookingGrants);
+  } else if (changes.allowsGuestInternetOpening !== undefined) {
+    await advanceDoorLockState(scope, door.id, door.spaceId);
+  }
+
+  for (const grant of nextBookingGrants)
+    transaction.create(collections.grants.doc(grant.id), grant);
+  updateDocument(transaction, collections.doors.doc(door.id), changes);
+  addDoorAuditEntry(scope, door, 'door_updated', changes);
+}
+
+/** Reads the name on every page, so that two concurrent renames converge on the later one. */
+async function renameGrantPage(scope: TransactionScope, doorId: string): Promise<number> {
+  const { transaction, collections } = scope;
+  const { name: doorName } = await requireDocument(scope, collections.doors.doc(doorId));
+  const query = createDoorGrantPageQuery(scope, doorId).where('doorName', '!=', doorName);
+  const grants = await queryDocuments(scope, query);
+  for (const { id } of grants)
+    updateDocument(transaction, collections.grants.doc(id), { doorName });
+  return grants.length;
+}
