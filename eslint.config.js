@@ -39,6 +39,8 @@ function restrictAppImports(files, ...patterns) {
     files,
     forbidDirectories(['functions']),
     forbidDirectories(['gateways'], { allowTypeImports: true }),
+    // The app imports `@soleira/lock-protocol/phone`, which leaves out the lock's and server's code.
+    forbidPackages('^@soleira/lock-protocol$'),
     ...patterns
   );
 }
