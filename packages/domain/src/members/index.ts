@@ -1,2 +1,4 @@
 export * from './api';
+export * from './identity';
+export * from './memberImport';
 export * from './membership';

@@ -1,5 +1,6 @@
-import { object, type InferType } from 'yup';
+import { mixed, object, type InferType } from 'yup';
 
+import { buildMemberIdentity, type SearchTokens } from './identity';
 import {
   booleanField,
   createEnumField,
@@ -13,6 +14,7 @@ import { SPACE_KINDS, type Space } from '../spaces/space';
 export const ROLES = ['member', 'manager'] as const;
 export type Role = (typeof ROLES)[number];
 export const MEMBERSHIP_STATUSES = ['active', 'suspended', 'removed'] as const;
+export type MembershipStatus = (typeof MEMBERSHIP_STATUSES)[number];
 
 export const membershipSchema = object({
   id: idField,
@@ -23,6 +25,9 @@ export const membershipSchema = object({
   /** The name and number as the manager entered them, independent of the user's profile. */
   displayName: textField,
   phone: textField,
+  /** These two derive from the name and number; see `buildMemberIdentity`. */
+  sortName: textField,
+  searchTokens: mixed<SearchTokens>().required(),
   usesCredits: booleanField,
   /** The whole balance, `allowanceMinutes` included. */
   creditMinutes: integerField,
@@ -64,5 +69,6 @@ export function buildMembership(
     spaceKind: space.kind,
     timezone: space.timezone,
     ...fields,
+    ...buildMemberIdentity(fields.displayName, fields.phone),
   };
 }

@@ -1,0 +1,59 @@
+import type { AuditEntry, ImportRow } from '@soleira/domain';
+
+import { enrollMember, requireEnrollmentPlan, type EnrollmentRequest } from './enrollment';
+import { markExistingMembers } from './markExistingMembers';
+import { findDocuments, queryDocuments, updateDocument } from '../firestore/documents';
+import { addAuditEntry } from '../logs/addAuditEntry';
+import type { CallerContext } from '../runtime/context';
+import type { TransactionScope } from '../runtime/transaction';
+
+/** Enrolls the new people among `fileRows`, and counts them in the import's one audit entry. */
+export async function importBatch(
+  scope: TransactionScope<CallerContext>,
+  importId: string,
+  planRequest: EnrollmentRequest,
+  fileRows: ImportRow[]
+): Promise<{ rows: ImportRow[] }> {
+  const { transaction, collections } = scope;
+  const { spaceId, ...planFields } = planRequest;
+  const plan = await requireEnrollmentPlan(scope, planRequest);
+  const [{ rows, nonMemberUserIds }, auditEntry] = await Promise.all([
+    markExistingMembers(scope, spaceId, fileRows),
+    findAuditEntry(scope, spaceId, importId),
+  ]);
+  const users = await findDocuments(
+    scope,
+    nonMemberUserIds.map((userId) => collections.users.doc(userId))
+  );
+
+  const invitees = rows.flatMap(({ status, phone, displayName }) =>
+    status === 'new' && phone && displayName
+      ? { phone, displayName, user: users.find((user) => user.phone === phone) }
+      : []
+  );
+  if (invitees.length === 0) return { rows };
+
+  for (const invitee of invitees) enrollMember(scope, plan, invitee);
+  const memberCount = Number(auditEntry?.changes.memberCount ?? 0) + invitees.length;
+  const changes = { ...planFields, memberCount };
+  if (auditEntry) {
+    updateDocument(transaction, collections.auditEntries.doc(auditEntry.id), { changes });
+  } else {
+    addAuditEntry(scope, { spaceId, action: 'members_imported', targetId: importId, changes });
+  }
+  return { rows };
+}
+
+async function findAuditEntry(
+  context: CallerContext,
+  spaceId: string,
+  importId: string
+): Promise<AuditEntry | undefined> {
+  const query = context.collections.auditEntries
+    .where('spaceId', '==', spaceId)
+    .where('action', '==', 'members_imported')
+    .where('actorId', '==', context.caller.userId)
+    .where('targetId', '==', importId)
+    .limit(1);
+  return (await queryDocuments(context, query))[0];
+}
