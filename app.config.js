@@ -3,6 +3,7 @@ const { ios: purposeStrings } = require('./src/locales/en/native.json');
 const APPLICATION_ID = 'app.soleira.mobile';
 const BRAND_COLOR = '#C2410C';
 const PAGE_COLOR = '#F2F3F5';
+const PRIVATE_IP_RANGES = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16'];
 
 module.exports = {
   name: 'Soleira',
@@ -20,7 +21,13 @@ module.exports = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSLocalNetworkUsageDescription: purposeStrings.NSLocalNetworkUsageDescription,
-      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        // From iOS 17, HTTP to a lock's IP address needs its own exception.
+        NSExceptionDomains: Object.fromEntries(
+          PRIVATE_IP_RANGES.map((range) => [range, { NSExceptionAllowsInsecureHTTPLoads: true }])
+        ),
+      },
     },
   },
   android: {

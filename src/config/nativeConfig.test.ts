@@ -31,7 +31,16 @@ describe('the iOS configuration', () => {
   });
 
   it('allows HTTP on the local network only', () => {
-    expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+    const exception = { NSExceptionAllowsInsecureHTTPLoads: true };
+
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsLocalNetworking: true,
+      NSExceptionDomains: {
+        '10.0.0.0/8': exception,
+        '172.16.0.0/12': exception,
+        '192.168.0.0/16': exception,
+      },
+    });
   });
 });
 

@@ -1,17 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import {
   assertRoomNotArchived,
   removeDuplicateResources,
   type CallableRequest,
   type CallableResponse,
-  type Room,
 } from '@soleira/domain';
 
 import { requireManagedRoom } from './roomQueries';
 import { saveRoomChanges } from './roomWrites';
 import { createUpcomingBookingQuery } from '../bookings/bookingQueries';
 import { queryDocuments, updateDocument } from '../firestore/documents';
+import { selectChangedFields } from '../firestore/selectChangedFields';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
@@ -34,17 +32,6 @@ export function updateRoom(
     saveRoomChanges(scope, room, changes);
     return {};
   });
-}
-
-function selectChangedFields(
-  stored: Record<string, unknown>,
-  fields: Partial<Room>
-): Partial<Room> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => value !== undefined && !isDeepStrictEqual(value, stored[name])
-    )
-  );
 }
 
 async function renameUpcomingBookings(
