@@ -37,7 +37,7 @@ export type StackParams = {
   [ROUTES.MEMBERS]: { spaceId: string };
   [ROUTES.MEMBER_DETAIL]: { spaceId: string; userId: string };
   [ROUTES.MEMBER_CREDITS]: { spaceId: string; userId: string };
-  [ROUTES.INVITE_MEMBER]: { spaceId: string };
+  [ROUTES.INVITE_MEMBER]: { spaceId: string; displayName?: string; phone?: string };
   [ROUTES.IMPORT_MEMBERS]: { spaceId: string };
   [ROUTES.GRANT_SCHEDULE]: { grantId: string };
   [ROUTES.LOCKS]: { spaceId: string };
