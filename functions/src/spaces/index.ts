@@ -1,5 +1,8 @@
+import { getSpaceSummary } from './getSpaceSummary';
 import type { FunctionBuilder } from '../runtime/functionBuilder';
 
 export function createSpaceFunctions(builder: FunctionBuilder) {
-  return {};
+  return {
+    getSpaceSummary: builder.buildCallable('getSpaceSummary', getSpaceSummary),
+  };
 }

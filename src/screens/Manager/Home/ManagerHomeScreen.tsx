@@ -1,3 +1,25 @@
+import { SpaceOverview } from './components/SpaceOverview';
+import { Page } from '../../../components/Page';
+import { SpaceSwitcher } from '../../../components/SpaceSwitcher';
+import { useManagerMemberships, useSpaceSelection } from '../../../hooks/useOwnAccess';
+
 export function ManagerHomeScreen() {
-  return null;
+  const memberships = useManagerMemberships();
+  const { membership, selectSpace } = useSpaceSelection(memberships);
+  // The navigator removes this screen when the user's last manager role ends.
+  if (!membership) return null;
+
+  return (
+    <Page
+      title={membership.spaceName}
+      headerAction={
+        <SpaceSwitcher
+          memberships={memberships}
+          spaceId={membership.spaceId}
+          onChange={selectSpace}
+        />
+      }>
+      <SpaceOverview manager={membership} />
+    </Page>
+  );
 }
