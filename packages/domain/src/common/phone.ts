@@ -16,7 +16,7 @@ export type PhoneParseResult =
 
 /** Converts a number as people type, dial or paste it to E.164, if it can receive SMS. */
 export function parsePhone(input: string, country = DEFAULT_COUNTRY): PhoneParseResult {
-  const phoneNumber = parseWithNinthDigit(normalizeDialPrefix(removeTypography(input)), country);
+  const phoneNumber = parseTypedNumber(input, country);
   if (!phoneNumber?.isValid()) return { isValid: false, reason: 'invalid_phone' };
 
   const type = phoneNumber.getType();
@@ -24,6 +24,12 @@ export function parsePhone(input: string, country = DEFAULT_COUNTRY): PhoneParse
     return { isValid: false, reason: 'landline_phone' };
   }
   return { isValid: true, phone: phoneNumber.number };
+}
+
+/** Like `parsePhone`, for a number that is only called, so landlines are valid too. */
+export function parseDialablePhone(input: string, country = DEFAULT_COUNTRY): string | null {
+  const phoneNumber = parseTypedNumber(input, country);
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 
 export function requireMobilePhone(
@@ -61,8 +67,9 @@ function normalizeDialPrefix(input: string): string {
   return input.replace(/0[ (]*xx/i, '0').replace(/^[ (]*00 ?55/, '+55');
 }
 
-function parseWithNinthDigit(input: string, country: CountryCode) {
-  const phoneNumber = parsePhoneNumberFromString(input, country);
+function parseTypedNumber(input: string, country: CountryCode) {
+  const text = normalizeDialPrefix(removeTypography(input));
+  const phoneNumber = parsePhoneNumberFromString(text, country);
   if (phoneNumber?.countryCallingCode !== '55') return phoneNumber;
 
   const match = LEGACY_BRAZILIAN_MOBILE_PATTERN.exec(phoneNumber.nationalNumber);
