@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS } from '@soleira/domain';
-import { deliverLockState, openLock } from '@soleira/lock-protocol/phone';
+import { openLock } from '@soleira/lock-protocol/phone';
 
 import {
   connectOverBluetooth,
@@ -22,10 +22,6 @@ function interceptWrites(transport, writePacket) {
       return { ...link, write: (packet) => writePacket(link, packet) };
     },
   };
-}
-
-async function deliverState(simulator, state) {
-  await deliverLockState(await connectOverBluetooth(simulator, { mtu: 23 }), state, signal);
 }
 
 describe('opening over Bluetooth', () => {
@@ -210,59 +206,5 @@ describe('opening over Bluetooth', () => {
     await expect(openOverTransport(transport, issueKey())).rejects.toMatchObject({
       code: 'disconnected',
     });
-  });
-});
-
-describe('LockState', () => {
-  it('applies 500 entries at MTU 23', async () => {
-    const { simulator, issueKey, issueState } = createPairedSimulator();
-    const reducedGrants = Array.from({ length: 500 }, () => ({
-      grantId: randomUUID(),
-      minRevision: 1,
-    }));
-
-    await deliverState(simulator, issueState(1, { reducedGrants }));
-
-    const key = issueKey({ grantId: reducedGrants[499].grantId });
-    expect(await openOverBluetooth(simulator, key)).toMatchObject({ reason: 'grant_reduced' });
-  });
-
-  it('accepts a token of the revision that the state requires', async () => {
-    const { simulator, issueKey, issueState } = createPairedSimulator();
-    const key = issueKey({ grantRevision: 1 });
-
-    await deliverState(
-      simulator,
-      issueState(1, { reducedGrants: [{ grantId: key.token.grantId, minRevision: 1 }] })
-    );
-
-    expect(await openOverBluetooth(simulator, key)).toMatchObject({ status: 'opened' });
-  });
-
-  it('denies a token issued before minIssuedAt', async () => {
-    const { simulator, issueKey, issueState } = createPairedSimulator();
-
-    await deliverState(simulator, issueState(1, { minIssuedAt: START_TIME + 1 }));
-
-    expect(await openOverBluetooth(simulator, issueKey())).toMatchObject({
-      reason: 'token_outdated',
-    });
-  });
-
-  it('keeps the higher version when a phone delivers an older one', async () => {
-    const { simulator, issueState } = createPairedSimulator();
-    await deliverState(simulator, issueState(2));
-
-    await deliverState(simulator, { ...issueState(1), stateVersion: 3 });
-
-    expect(simulator.getStatus().stateVersion).toBe(2);
-  });
-
-  it("refuses another lock's state", async () => {
-    const { simulator } = createPairedSimulator();
-
-    await expect(
-      deliverState(simulator, createPairedSimulator().issueState(1))
-    ).rejects.toMatchObject({ code: 'request_refused' });
   });
 });

@@ -84,8 +84,12 @@ export async function createLockScenario({
 
     async startSync(targetSimulator = simulator) {
       const { mock } = jest.spyOn(server.functions, 'syncLock');
-      // Cleanups run in reverse: the last poll's handler ends before Firestore is closed.
-      registerCleanup(() => Promise.all(mock.results.map(({ value }) => value)));
+      // Runs after `stopSync`. The SDK still opens the stream of a listener that was just removed,
+      // so one more round trip keeps that work inside the test.
+      registerCleanup(async () => {
+        await Promise.all(mock.results.map(({ value }) => value));
+        await server.readDocument('locks', lock.id);
+      });
       targetSimulator.startSync(await server.serveHttpFunction('syncLock'));
       registerCleanup(() => targetSimulator.stopSync());
     },
