@@ -1,4 +1,5 @@
 import './src/config/intlPolyfills';
+import './src/config/cryptoPolyfill';
 
 import { registerApp } from './App';
 import { createFirebaseServices } from './src/config/firebase';

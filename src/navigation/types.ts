@@ -6,7 +6,7 @@ import type { ROUTES } from '../constants/routes';
 export type TabParams = {
   [ROUTES.KEYS]: undefined;
   [ROUTES.ROOMS]: undefined;
-  [ROUTES.BOOKINGS]: undefined;
+  [ROUTES.BOOKINGS]: { list: 'upcoming' | 'past' } | undefined;
   [ROUTES.INBOX]: undefined;
   [ROUTES.SETTINGS]: undefined;
 };
