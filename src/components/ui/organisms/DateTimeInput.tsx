@@ -14,6 +14,7 @@ interface DateTimeInputProps {
   value: number;
   formattedValue: string;
   timezone: string;
+  minuteInterval?: 30;
   onChange: (value: number) => void;
 }
 
@@ -24,6 +25,7 @@ export function DateTimeInput({
   value,
   formattedValue,
   timezone,
+  minuteInterval,
   onChange,
 }: DateTimeInputProps) {
   const { t, i18n } = useTranslation();
@@ -33,6 +35,7 @@ export function DateTimeInput({
     mode,
     value: new Date(value),
     timeZoneName: timezone,
+    minuteInterval,
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
   };
 
