@@ -13,6 +13,7 @@ export function createFakeBluetooth(
 ): BluetoothGateway {
   return {
     permission: createFakePermission(phoneState, 'bluetooth'),
+    requiresLocation: false,
     watchState: (listener) =>
       watchPhoneField(phoneState, 'isBluetoothOn', (isOn) => listener(isOn ? 'on' : 'off')),
     createTransport: (serial) => lockSite.createBluetoothTransport(serial),
