@@ -1,5 +1,18 @@
-import type { RemindersGateway } from '../../src/gateways/reminders';
+import type { Reminder, RemindersGateway } from '../../src/gateways/reminders';
 
-export function createFakeReminders(): RemindersGateway {
-  return { cancelReminders: async () => undefined };
+export interface FakeReminders extends RemindersGateway {
+  listReminders(): Reminder[];
+}
+
+export function createFakeReminders(): FakeReminders {
+  let scheduledReminders: Reminder[] = [];
+  return {
+    async replaceReminders(reminders) {
+      scheduledReminders = reminders;
+    },
+    async cancelReminders() {
+      scheduledReminders = [];
+    },
+    listReminders: () => scheduledReminders,
+  };
 }

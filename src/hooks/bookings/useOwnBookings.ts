@@ -1,4 +1,4 @@
-import { isBookingUpcoming, type Booking } from '@soleira/domain';
+import { isBookingUpcoming, type Booking, type TimeInterval } from '@soleira/domain';
 
 import { useAccount } from '../../context/AccountContext';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -50,4 +50,14 @@ export function useOwnBooking(bookingId: string): LiveData<Booking> {
 
   const listedBooking = [...confirmedBookings, ...pastBookings].find(({ id }) => id === bookingId);
   return { ...document, data: listedBooking ?? document.data ?? undefined };
+}
+
+/** Returns a function that tells whether the user has booked the room for exactly an interval. */
+export function useOwnBookingCheck(roomId: string): (interval: TimeInterval) => boolean {
+  const bookings = useConfirmedBookings().data ?? [];
+  return ({ startsAt, endsAt }) =>
+    bookings.some(
+      (booking) =>
+        booking.roomId === roomId && booking.startsAt === startsAt && booking.endsAt === endsAt
+    );
 }

@@ -1,3 +1,22 @@
-export function RepeatBookingScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+
+import { WeeklyPreviewPage } from './components/WeeklyPreviewPage';
+import { Page } from '../../components/Page';
+import { UnbookableRoomStatus } from '../../components/UnbookableRoomStatus';
+import { useBookableRoom } from '../../hooks/rooms/useBookableRoom';
+import type { ScreenProps } from '../../navigation/types';
+
+export function RepeatBookingScreen({ route }: ScreenProps<'RepeatBooking'>) {
+  const { t } = useTranslation('rooms');
+  const { spaceId, roomId, ...firstInterval } = route.params;
+  const state = useBookableRoom(spaceId, roomId);
+
+  if (state.status === 'ready') {
+    return <WeeklyPreviewPage bookableRoom={state} firstInterval={firstInterval} />;
+  }
+  return (
+    <Page title={t('repeat.title')}>
+      <UnbookableRoomStatus state={state} />
+    </Page>
+  );
 }

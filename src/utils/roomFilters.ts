@@ -1,0 +1,47 @@
+import {
+  normalizeSearchText,
+  removeDuplicateResources,
+  removeDuplicates,
+  type Room,
+  type RoomAvailability,
+} from '@soleira/domain';
+
+export interface ListedRoom extends Room {
+  /** Undefined while the slots load, and offline. */
+  availability: RoomAvailability | undefined;
+}
+
+export interface RoomFilters {
+  isFreeNow: boolean;
+  minCapacity: number | null;
+  resources: string[];
+}
+
+export const EMPTY_ROOM_FILTERS: RoomFilters = {
+  isFreeNow: false,
+  minCapacity: null,
+  resources: [],
+};
+
+export function hasRoomFilters({ isFreeNow, minCapacity, resources }: RoomFilters): boolean {
+  return isFreeNow || minCapacity !== null || resources.length > 0;
+}
+
+export function matchesRoomFilters(room: ListedRoom, filters: RoomFilters): boolean {
+  const roomResources = room.resources.map(normalizeSearchText);
+  return (
+    (!filters.isFreeNow || room.availability?.status === 'free') &&
+    room.capacity >= (filters.minCapacity ?? 0) &&
+    filters.resources.every((resource) => roomResources.includes(normalizeSearchText(resource)))
+  );
+}
+
+export function listCapacities(rooms: Room[]): number[] {
+  const capacities = removeDuplicates(rooms.map(({ capacity }) => capacity));
+  return capacities.sort((first, second) => first - second);
+}
+
+export function listResources(rooms: Room[]): string[] {
+  const resources = removeDuplicateResources(rooms.flatMap((room) => room.resources));
+  return resources.sort((first, second) => first.localeCompare(second));
+}
