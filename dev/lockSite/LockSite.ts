@@ -1,6 +1,6 @@
 import type { LockTransport } from '@soleira/lock-protocol/phone';
 
-import type { LocalRequest } from '../../src/gateways/localNetwork';
+import type { LocalRequest, LocalResponse } from '../../src/gateways/localNetwork';
 
 export const SIMULATED_MTU = 185;
 
@@ -18,5 +18,5 @@ export interface LockSignal {
 export interface LockSite {
   listSignals(): Promise<LockSignal[]>;
   createBluetoothTransport(serial: string): LockTransport;
-  postLocalRequest(request: LocalRequest): Promise<string>;
+  postLocalRequest(request: LocalRequest): Promise<LocalResponse>;
 }

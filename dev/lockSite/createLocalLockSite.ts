@@ -45,10 +45,7 @@ export function createLocalLockSite(locks: SiteLock[] = []): LocalLockSite {
     async postLocalRequest({ address, path, body }) {
       const lock = locks.find(({ simulator }) => hasAddress(simulator, address));
       if (!lock) throw new Error(`No simulated lock has address ${address}`);
-      const response = lock.simulator.handleLocalRequest(path, body);
-      if (response.status !== 200)
-        throw new Error(`POST ${path} returned status ${response.status}`);
-      return response.body;
+      return lock.simulator.handleLocalRequest(path, body);
     },
   };
 }

@@ -4,21 +4,24 @@ export interface LocalRequest {
   body: string;
 }
 
+export interface LocalResponse {
+  status: number;
+  body: string;
+}
+
 export interface LocalNetworkGateway {
-  /** POSTs text to a lock and returns the response body. Rejects unless the status is 2xx. */
-  postText(request: LocalRequest, signal: AbortSignal): Promise<string>;
+  /** POSTs text to a lock. Rejects if no response arrives. */
+  postText(request: LocalRequest, signal: AbortSignal): Promise<LocalResponse>;
 }
 
 export const nativeLocalNetwork: LocalNetworkGateway = {
   async postText({ address, path, body }, signal) {
-    const url = `http://${address}${path}`;
-    const response = await fetch(url, {
+    const response = await fetch(`http://${address}${path}`, {
       method: 'POST',
       headers: { 'content-type': 'text/plain' },
       body,
       signal,
     });
-    if (!response.ok) throw new Error(`POST ${url} returned status ${response.status}`);
-    return response.text();
+    return { status: response.status, body: await response.text() };
   },
 };

@@ -10,6 +10,7 @@ import { addDoorAuditEntry, assertAssignableRoom, requireManagedDoor } from './m
 import { buildDoorBookingGrants, listDoorBookingGrants } from '../bookings/doorBookingGrants';
 import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { queryDocuments, requireDocument, updateDocument } from '../firestore/documents';
+import { selectChangedFields } from '../firestore/selectChangedFields';
 import { revokeGrants } from '../grants/reduceGrants';
 import { advanceDoorLockState } from '../locks/lockStates';
 import type { CallerContext } from '../runtime/context';
@@ -34,15 +35,6 @@ export async function updateDoor(
     await runPagedTransactions(context, GRANT_PAGE_SIZE, (scope) => renameGrantPage(scope, doorId));
   }
   return {};
-}
-
-function selectChangedFields(
-  stored: Record<string, unknown>,
-  fields: Partial<Door>
-): Partial<Door> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== stored[name])
-  );
 }
 
 async function saveDoorChanges(

@@ -1,3 +1,53 @@
-export function DoorsScreen() {
-  return null;
+import type { Door } from '@soleira/domain';
+import { useTranslation } from 'react-i18next';
+
+import { ListPage } from '../../../components/Page';
+import { Badge, Button, Card, ItemRow } from '../../../components/ui';
+import { ROUTES } from '../../../constants/routes';
+import { useIsOnline } from '../../../hooks/useConnectivity';
+import { useDoors, useRooms } from '../../../hooks/useSpaceData';
+import type { ScreenProps } from '../../../navigation/types';
+import { joinCaption } from '../../../utils/text';
+
+export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
+  const { spaceId } = route.params;
+  const { t } = useTranslation('doors');
+  const isOnline = useIsOnline();
+  const doors = useDoors(spaceId);
+  const rooms = useRooms(spaceId);
+
+  function describeDoor({ isEntrance, roomId, allowsSharing }: Door): string {
+    return joinCaption(
+      isEntrance && t('entrance'),
+      rooms.data?.find(({ id }) => id === roomId)?.name,
+      t(allowsSharing ? 'list.sharingOn' : 'list.sharingOff')
+    );
+  }
+
+  return (
+    <ListPage
+      title={t('title')}
+      list={doors}
+      emptyMessage={{ icon: 'enter-outline', title: t('list.empty'), message: t('list.emptyHint') }}
+      renderItem={(door) => (
+        <Card>
+          <ItemRow
+            icon={door.roomId ? 'business-outline' : 'enter-outline'}
+            title={door.name}
+            subtitle={describeDoor(door)}
+            trailing={door.lockId ? undefined : <Badge tone="warning" label={t('list.noLock')} />}
+            onPress={() => navigation.navigate(ROUTES.DOOR_FORM, { spaceId, doorId: door.id })}
+          />
+        </Card>
+      )}
+      footer={
+        <Button
+          icon="add"
+          label={t('add')}
+          onPress={() => navigation.navigate(ROUTES.DOOR_FORM, { spaceId })}
+          isDisabled={!isOnline}
+        />
+      }
+    />
+  );
 }

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Lock } from '@soleira/domain';
+import { useTranslation } from 'react-i18next';
+
+import { WifiFields } from './WifiFields';
+import { Page } from '../../../../components/Page';
+import { Banner, Button, showToast, Typography } from '../../../../components/ui';
+import { useLockSession } from '../../../../hooks/locks/useLockSession';
+import { useWifiForm } from '../../../../hooks/locks/useWifiForm';
+
+export function LockWifiForm({ lock }: { lock: Lock }) {
+  const { t } = useTranslation('locks');
+  const navigation = useNavigation();
+  const form = useWifiForm(useLockSession(), lock, (ssid) => {
+    showToast(t('wifi.connected', { ssid }));
+    navigation.goBack();
+  });
+  const { submission } = form;
+
+  return (
+    <Page
+      title={t(lock.wifiSsid === null ? 'wifi.title' : 'settings.changeWifi')}
+      footer={
+        <>
+          <Banner tone="danger" message={submission.errorMessage} />
+          <Button
+            label={t('wifi.connect')}
+            onPress={submission.run}
+            isPending={submission.isPending}
+          />
+        </>
+      }>
+      <Typography color="secondary">
+        {lock.wifiSsid === null ? t('wifi.message') : t('wifi.current', { ssid: lock.wifiSsid })}
+      </Typography>
+      <WifiFields form={form} />
+    </Page>
+  );
+}
