@@ -19,7 +19,7 @@ export async function reduceGrants(
   reductions: GrantReduction[]
 ): Promise<void> {
   const grantsByDoorId = groupItems(
-    reductions.map(({ grant }) => grant),
+    reductions.map(({ grant }) => grant).filter(canHaveTokens),
     (grant) => grant.doorId
   );
   const statesByDoorId = await advanceLockStates(
@@ -39,16 +39,26 @@ export async function reduceGrants(
       ...changes,
       revision: grant.revision + 1,
       reducedAt: scope.now,
-      reducedInStateVersion: statesByDoorId.get(grant.doorId)?.version,
+      reducedInStateVersion: canHaveTokens(grant)
+        ? statesByDoorId.get(grant.doorId)?.version
+        : null,
     });
   }
 }
 
+export function buildRevocation(grant: Grant, now: number): GrantReduction {
+  return { grant, changes: { status: 'revoked', endedAt: now } };
+}
+
 /** Revokes exactly `grants`; the caller includes their descendants. */
 export function revokeGrants(scope: TransactionScope, grants: Grant[]): Promise<void> {
-  const changes = { status: 'revoked', endedAt: scope.now } as const;
   return reduceGrants(
     scope,
-    grants.map((grant) => ({ grant, changes }))
+    grants.map((grant) => buildRevocation(grant, scope.now))
   );
+}
+
+/** No token is issued for an invitation before it is accepted. */
+function canHaveTokens(grant: Grant): boolean {
+  return grant.status !== 'pending';
 }

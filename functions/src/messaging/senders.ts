@@ -1,4 +1,4 @@
-import type { NotificationTopic, PushPlatform } from '@soleira/domain';
+import type { NotificationLink, PushPlatform } from '@soleira/domain';
 
 export interface SmsMessage {
   phone: string;
@@ -17,7 +17,7 @@ export interface PushMessage {
   platform: PushPlatform;
   title: string;
   body: string;
-  data: { notificationId: string; spaceId: string; topic: NotificationTopic; refId: string };
+  data: Required<NotificationLink>;
 }
 
 export interface PushSender {

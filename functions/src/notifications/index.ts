@@ -1,5 +1,6 @@
+import { registerPushToken } from './registerPushToken';
 import type { FunctionBuilder } from '../runtime/functionBuilder';
 
 export function createNotificationFunctions(builder: FunctionBuilder) {
-  return {};
+  return { registerPushToken: builder.buildCallable('registerPushToken', registerPushToken) };
 }

@@ -11,6 +11,7 @@ import {
   textField,
   timeField,
 } from '../common/fields';
+import { formatPhone } from '../common/phone';
 import type { Door } from '../doors/door';
 import type { Membership } from '../members/membership';
 import { SPACE_KINDS } from '../spaces/space';
@@ -58,7 +59,7 @@ export const grantSchema = object({
   /** Incremented whenever access is reduced; locks refuse tokens of an earlier revision. */
   revision: integerField,
   reducedAt: timeField.nullable(),
-  /** The first version of the door's LockState that carries the latest reduction. */
+  /** The first LockState version that carries the latest reduction; null if never accepted. */
   reducedInStateVersion: integerField.nullable(),
 
   /** Empty for a share until the guest accepts. */
@@ -69,6 +70,11 @@ export const grantSchema = object({
   timezone: textField,
 });
 export type Grant = InferType<typeof grantSchema>;
+
+/** A guest who has not accepted is shown by number. */
+export function formatHolderName(grant: Grant): string {
+  return grant.holderName || formatPhone(grant.inviteePhone);
+}
 
 /** Builds an active grant that a member holds directly; `fields` override the defaults. */
 export function buildMemberGrant(

@@ -40,6 +40,13 @@ export const notificationSchema = object({
 });
 export type Notification = InferType<typeof notificationSchema>;
 
+/** The data of a push message. A reminder that the phone scheduled has no `notificationId`. */
+export const notificationLinkSchema = notificationSchema
+  .pick(['spaceId', 'topic', 'refId'])
+  .shape({ notificationId: idField.optional() })
+  .required();
+export type NotificationLink = InferType<typeof notificationLinkSchema>;
+
 function isNotificationTopic(value: string): value is NotificationTopic {
   return value in NOTIFICATION_KINDS_BY_TOPIC;
 }
