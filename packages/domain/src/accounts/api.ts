@@ -1,14 +1,26 @@
 import { object } from 'yup';
 
+import { dataExportCursorSchema, type DataExportPage, type DataExportRecord } from './dataExport';
 import type { ErrorCode } from '../common/DomainError';
 import { idField, type EmptyResponse } from '../common/fields';
+import { photoUploadSchema } from '../photos/photo';
 
 export const accountRequestSchemas = {
+  continueDataExport: dataExportCursorSchema,
+  deleteAccount: object({}),
+  removeProfilePhoto: object({}),
+  setProfilePhoto: object({ photo: photoUploadSchema }),
   signOutDevice: object({ deviceId: idField }),
+  startDataExport: object({}),
 };
 
 export interface AccountResponses {
+  continueDataExport: DataExportPage;
+  deleteAccount: EmptyResponse;
+  removeProfilePhoto: EmptyResponse;
+  setProfilePhoto: { photoUrl: string };
   signOutDevice: EmptyResponse;
+  startDataExport: { profile: DataExportRecord; firstPages: DataExportPage[] };
 }
 
 export const accountErrorCodes = {} as const satisfies Record<string, ErrorCode>;

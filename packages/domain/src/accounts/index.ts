@@ -1,3 +1,4 @@
 export * from './api';
+export * from './dataExport';
 export * from './device';
 export * from './user';
