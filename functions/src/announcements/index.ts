@@ -1,5 +1,16 @@
+import { DELIVERY_TIMEOUT_MS, resumeAnnouncements } from './resumeAnnouncements';
+import { sendAnnouncement } from './sendAnnouncement';
 import type { FunctionBuilder } from '../runtime/functionBuilder';
 
 export function createAnnouncementFunctions(builder: FunctionBuilder) {
-  return {};
+  const timeoutSeconds = DELIVERY_TIMEOUT_MS / 1000;
+  return {
+    sendAnnouncement: builder.buildCallable('sendAnnouncement', sendAnnouncement, {
+      timeoutSeconds,
+    }),
+    resumeAnnouncements: builder.buildScheduledJob(resumeAnnouncements, {
+      schedule: '*/10 * * * *',
+      timeoutSeconds,
+    }),
+  };
 }

@@ -1,7 +1,26 @@
+import { object, string, type InferType } from 'yup';
+
 import type { ErrorCode } from '../common/DomainError';
+import { idField, nameField } from '../common/fields';
 
-export const announcementRequestSchemas = {};
+/** At 3 UTF-8 bytes per unit, title and body still fit the 4 KB payload of APNs and FCM. */
+export const MAX_ANNOUNCEMENT_BODY_LENGTH = 1000;
 
-export interface AnnouncementResponses {}
+export const announcementTextSchema = object({
+  title: nameField,
+  body: string()
+    .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
+    .required()
+    .max(MAX_ANNOUNCEMENT_BODY_LENGTH),
+});
+export type AnnouncementText = InferType<typeof announcementTextSchema>;
+
+export const announcementRequestSchemas = {
+  sendAnnouncement: announcementTextSchema.shape({ requestId: idField, spaceId: idField }),
+};
+
+export interface AnnouncementResponses {
+  sendAnnouncement: { recipientCount: number };
+}
 
 export const announcementErrorCodes = {} as const satisfies Record<string, ErrorCode>;
