@@ -1,0 +1,40 @@
+import type { Announcement, Membership } from '@soleira/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ItemRow, Touchable, Typography } from '../../../../components/ui';
+import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
+import { capitalizeText, joinCaption } from '../../../../utils/text';
+
+interface AnnouncementRowProps {
+  announcement: Announcement;
+  manager: Membership;
+  onPress: () => void;
+}
+
+export function AnnouncementRow({ announcement, manager, onPress }: AnnouncementRowProps) {
+  const { t } = useTranslation('announcements');
+  const { formatDayAndTime } = useTimeFormatter(manager.timezone);
+  const { title, body, recipientCount, createdAt, deliveredAt } = announcement;
+  const isDelivered = deliveredAt !== null;
+
+  return (
+    <Card>
+      <Touchable onPress={() => onPress()}>
+        <ItemRow
+          icon={isDelivered ? 'megaphone-outline' : 'hourglass-outline'}
+          iconTone={isDelivered ? 'navy' : 'warning'}
+          title={title}
+          subtitle={joinCaption(
+            capitalizeText(formatDayAndTime(createdAt)),
+            isDelivered
+              ? t(`recipients.${manager.spaceKind}`, { count: recipientCount })
+              : t('stillSending')
+          )}
+        />
+        <Typography numberOfLines={3} className="mx-4 mb-4">
+          {body}
+        </Typography>
+      </Touchable>
+    </Card>
+  );
+}

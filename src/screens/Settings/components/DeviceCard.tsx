@@ -1,0 +1,40 @@
+import type { Device } from '@soleira/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ItemRow } from '../../../components/ui';
+import { useRuntime } from '../../../context/RuntimeContext';
+import { useIsOnline } from '../../../hooks/useConnectivity';
+import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
+
+interface DeviceCardProps {
+  device: Device;
+  /** Omitted for the phone in use. */
+  onSignOut?: () => void;
+}
+
+export function DeviceCard({ device, onSignOut }: DeviceCardProps) {
+  const { t } = useTranslation('settings');
+  const isOnline = useIsOnline();
+  const { formatDayAndTime } = useTimeFormatter(useRuntime().gateways.system.getTimezone());
+  const name = device.name || t('devices.unnamed');
+
+  return (
+    <Card>
+      <ItemRow
+        icon="phone-portrait-outline"
+        title={name}
+        subtitle={t('devices.signedIn', { time: formatDayAndTime(device.createdAt) })}
+      />
+      {onSignOut && (
+        <Button
+          variant="dangerTint"
+          label={t('devices.signOut')}
+          accessibilityLabel={t('devices.signOutLabel', { name })}
+          isDisabled={!isOnline}
+          onPress={onSignOut}
+          className="mx-4 mb-4"
+        />
+      )}
+    </Card>
+  );
+}
