@@ -85,7 +85,10 @@ module.exports = {
     ['expo-local-authentication', { faceIDPermission: purposeStrings.NSFaceIDUsageDescription }],
     ['expo-secure-store', { faceIDPermission: purposeStrings.NSFaceIDUsageDescription }],
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
-    ['expo-notifications', { icon: './assets/icon-foreground.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/icon-foreground.png', color: BRAND_COLOR, defaultChannel: 'inbox' },
+    ],
     // A lock on the local network speaks plain HTTP; the lock protocol encrypts the payload.
     ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     'expo-background-task',

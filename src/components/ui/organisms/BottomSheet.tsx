@@ -17,6 +17,8 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a FlashList; the sheet then fills the screen. */
   hasOwnScrolling?: boolean;
+  /** Keeps the sheet open while its action runs, so that a failure is shown. */
+  isPending?: boolean;
 }
 
 /**
@@ -29,13 +31,22 @@ export function BottomSheet({
   children,
   footer,
   hasOwnScrolling = false,
+  isPending = false,
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  function requestClose() {
+    if (!isPending) onClose();
+  }
+
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Pressable accessible={false} onPress={onClose} className="absolute inset-0 bg-navy/50" />
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
+      <Pressable
+        accessible={false}
+        onPress={requestClose}
+        className="absolute inset-0 bg-navy/50"
+      />
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
@@ -51,7 +62,7 @@ export function BottomSheet({
                 <Typography role="heading" variant="subtitle" numberOfLines={3} className="flex-1">
                   {title}
                 </Typography>
-                <IconButton icon="close" label={t('close')} onPress={onClose} />
+                <IconButton icon="close" label={t('close')} onPress={requestClose} />
               </View>
               {hasOwnScrolling ? (
                 <View className="flex-1 gap-3 px-screen">{children}</View>

@@ -30,11 +30,17 @@ export function ConfirmSheet({
     <BottomSheet
       title={title}
       onClose={onClose}
+      isPending={confirmButton.isPending}
       footer={
         <>
           <Banner tone="danger" message={errorMessage} />
           <Button {...confirmButton} />
-          <Button variant="secondary" label={dismissLabel ?? t('cancel')} onPress={onClose} />
+          <Button
+            variant="secondary"
+            label={dismissLabel ?? t('cancel')}
+            isDisabled={confirmButton.isPending}
+            onPress={onClose}
+          />
         </>
       }>
       <Typography color="secondary">{message}</Typography>

@@ -12,6 +12,8 @@ interface DateTimeInputProps {
   label: string;
   /** Epoch milliseconds. */
   value: number;
+  minValue?: number;
+  maxValue?: number;
   formattedValue: string;
   timezone: string;
   minuteInterval?: 30;
@@ -23,6 +25,8 @@ export function DateTimeInput({
   mode,
   label,
   value,
+  minValue,
+  maxValue,
   formattedValue,
   timezone,
   minuteInterval,
@@ -34,6 +38,8 @@ export function DateTimeInput({
   const pickerProps = {
     mode,
     value: new Date(value),
+    minimumDate: minValue === undefined ? undefined : new Date(minValue),
+    maximumDate: maxValue === undefined ? undefined : new Date(maxValue),
     timeZoneName: timezone,
     minuteInterval,
     onValueChange: (_event: unknown, date: Date) => onChange(date.getTime()),
