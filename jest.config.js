@@ -5,7 +5,7 @@ process.env.FIRESTORE_EMULATOR_HOST ??= '127.0.0.1:8080';
 process.env.FIREBASE_AUTH_EMULATOR_HOST ??= '127.0.0.1:9099';
 process.env.TZ = 'UTC';
 
-const ES_MODULE_PACKAGES = ['@noble', '@scure'];
+const ES_MODULE_PACKAGES = ['@formatjs', '@noble', '@scure'];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',
