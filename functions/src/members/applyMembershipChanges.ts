@@ -14,7 +14,7 @@ import { advanceLockStates } from '../locks/lockStates';
 import type { TransactionScope } from '../runtime/transaction';
 
 /** Only the fields whose value differs from the stored one. */
-export type MembershipChanges = Partial<
+type MembershipChanges = Partial<
   Pick<Membership, 'role' | 'status' | 'usesCredits' | 'displayName'>
 >;
 

@@ -18,6 +18,7 @@ import { memberTexts } from './texts';
 import { addUser } from '../accounts/userRegistry';
 import { startAllowance } from '../credits/creditLedger';
 import { findDocuments, requireDocument } from '../firestore/documents';
+import { formatSmsName } from '../notifications/formatSmsName';
 import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
@@ -103,7 +104,8 @@ export function enrollMember(
       buildMemberGrant(membership, door, fields)
     );
   }
-  scope.outbox.smsMessages.push({ phone, text: memberTexts[locale].formatInvitation(space.name) });
+  const text = memberTexts[locale].formatInvitation(formatSmsName(space.name));
+  scope.outbox.smsMessages.push({ phone, text });
   return membership;
 }
 

@@ -1,8 +1,9 @@
-import type { AuditEntry, ImportRow } from '@soleira/domain';
+import type { ImportRow } from '@soleira/domain';
 
 import { enrollMember, requireEnrollmentPlan, type EnrollmentRequest } from './enrollment';
 import { markExistingMembers } from './markExistingMembers';
-import { findDocuments, queryDocuments, updateDocument } from '../firestore/documents';
+import { findDocument, findDocuments, updateDocument } from '../firestore/documents';
+import { deriveId } from '../firestore/ids';
 import { addAuditEntry } from '../logs/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
@@ -14,12 +15,13 @@ export async function importBatch(
   planRequest: EnrollmentRequest,
   fileRows: ImportRow[]
 ): Promise<{ rows: ImportRow[] }> {
-  const { transaction, collections } = scope;
+  const { transaction, collections, caller } = scope;
   const { spaceId, ...planFields } = planRequest;
+  const auditReference = collections.auditEntries.doc(deriveId(caller.userId, spaceId, importId));
   const plan = await requireEnrollmentPlan(scope, planRequest);
   const [{ rows, nonMemberUserIds }, auditEntry] = await Promise.all([
     markExistingMembers(scope, spaceId, fileRows),
-    findAuditEntry(scope, spaceId, importId),
+    findDocument(scope, auditReference),
   ]);
   const users = await findDocuments(
     scope,
@@ -37,23 +39,15 @@ export async function importBatch(
   const memberCount = Number(auditEntry?.changes.memberCount ?? 0) + invitees.length;
   const changes = { ...planFields, memberCount };
   if (auditEntry) {
-    updateDocument(transaction, collections.auditEntries.doc(auditEntry.id), { changes });
+    updateDocument(transaction, auditReference, { changes });
   } else {
-    addAuditEntry(scope, { spaceId, action: 'members_imported', targetId: importId, changes });
+    addAuditEntry(scope, {
+      id: auditReference.id,
+      spaceId,
+      action: 'members_imported',
+      targetId: importId,
+      changes,
+    });
   }
   return { rows };
-}
-
-async function findAuditEntry(
-  context: CallerContext,
-  spaceId: string,
-  importId: string
-): Promise<AuditEntry | undefined> {
-  const query = context.collections.auditEntries
-    .where('spaceId', '==', spaceId)
-    .where('action', '==', 'members_imported')
-    .where('actorId', '==', context.caller.userId)
-    .where('targetId', '==', importId)
-    .limit(1);
-  return (await queryDocuments(context, query))[0];
 }

@@ -6,10 +6,11 @@ import {
   type Membership,
 } from '@soleira/domain';
 
-import { applyMembershipChanges, type MembershipChanges } from './applyMembershipChanges';
+import { applyMembershipChanges } from './applyMembershipChanges';
 import { getMembershipReference, requireManager } from './authorization';
 import { runRemovalTransaction } from './removal';
 import { requireDocument } from '../firestore/documents';
+import { selectChangedFields } from '../firestore/selectChangedFields';
 import { addAuditEntry } from '../logs/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
@@ -41,10 +42,10 @@ async function writeUpdate(
   scope: TransactionScope<CallerContext>,
   request: UpdateRequest
 ): Promise<void> {
-  const { spaceId, userId } = request;
+  const { spaceId, userId, ...fields } = request;
   const membership = await requireManagedMembership(scope, request);
 
-  const changes = selectChanges(membership, request);
+  const changes = selectChangedFields(membership, fields);
   if (Object.keys(changes).length === 0) return;
   if (membership.status === 'removed') {
     throw new DomainError(
@@ -63,11 +64,4 @@ async function writeUpdate(
     targetUserId: userId,
     changes: displayName === undefined ? loggedChanges : { ...loggedChanges, isRenamed: true },
   });
-}
-
-function selectChanges(membership: Membership, request: UpdateRequest): MembershipChanges {
-  const changedFields = (['role', 'status', 'usesCredits', 'displayName'] as const).filter(
-    (field) => request[field] !== undefined && request[field] !== membership[field]
-  );
-  return Object.fromEntries(changedFields.map((field) => [field, request[field]]));
 }

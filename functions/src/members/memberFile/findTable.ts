@@ -1,5 +1,5 @@
 import { classifyHeading, type ColumnKind } from './classifyHeading';
-import { HEADER_SEARCH_ROW_COUNT, type SheetRow } from './sheet';
+import { HEADER_SEARCH_ROW_COUNT, readCells, type SheetRow } from './sheet';
 
 const HEADER_SEARCH_COLUMN_COUNT = 500;
 /** In order of preference. */
@@ -9,7 +9,8 @@ export interface MemberColumns {
   /** More than one means that the header is ambiguous. */
   nameIndexes: number[];
   surnameIndexes: number[];
-  /** In order of preference. */
+  /** Preferred to `phoneIndexes`. */
+  mobileIndexes: number[];
   phoneIndexes: number[];
   areaCodeIndexes: number[];
   countryCodeIndexes: number[];
@@ -29,10 +30,19 @@ export function findTable(rows: SheetRow[]): MemberTable | undefined {
 
     // Paged reports and concatenated files repeat the header.
     const headerText = headings.join();
-    const dataRows = rows.slice(index + 1).filter(({ cells }) => cells.join() !== headerText);
+    const dataRows = rows
+      .slice(index + 1)
+      .filter((row) => hasMemberCells(row, columns) && row.cells.join() !== headerText);
     return { headings, columns, rows: dataRows };
   }
   return undefined;
+}
+
+/** False for a row that has only a prefilled id or formula in another column. */
+function hasMemberCells(row: SheetRow, columns: MemberColumns): boolean {
+  const { nameIndexes, surnameIndexes, mobileIndexes, phoneIndexes } = columns;
+  const columnIndexes = [...nameIndexes, ...surnameIndexes, ...mobileIndexes, ...phoneIndexes];
+  return readCells(row, columnIndexes).length > 0;
 }
 
 function findColumns(headings: string[]): MemberColumns | undefined {
@@ -41,15 +51,17 @@ function findColumns(headings: string[]): MemberColumns | undefined {
     [...kinds.keys()].filter((index) => kinds[index] === kind);
 
   const nameKind = NAME_KINDS.find((kind) => kinds.includes(kind));
-  const explicitPhoneIndexes = [...listIndexes('mobile'), ...listIndexes('phone')];
-  const phoneIndexes =
-    explicitPhoneIndexes.length > 0 ? explicitPhoneIndexes : listIndexes('contact');
-  if (!nameKind || phoneIndexes.length === 0) return undefined;
+  const mobileIndexes = listIndexes('mobile');
+  // `Contato` holds the number only in a file that has no clearer column for it.
+  const hasPhoneHeading = kinds.includes('mobile') || kinds.includes('phone');
+  const phoneIndexes = listIndexes(hasPhoneHeading ? 'phone' : 'contact');
+  if (!nameKind || mobileIndexes.length + phoneIndexes.length === 0) return undefined;
 
   return {
     nameIndexes: listIndexes(nameKind),
     surnameIndexes:
       nameKind === 'fullName' ? [] : [...listIndexes('middleName'), ...listIndexes('lastName')],
+    mobileIndexes,
     phoneIndexes,
     areaCodeIndexes: listIndexes('areaCode'),
     countryCodeIndexes: listIndexes('countryCode'),

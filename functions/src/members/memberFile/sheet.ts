@@ -18,8 +18,13 @@ export function hasContent(cells: string[]): boolean {
   return cells.some((cell) => cell.trim() !== '');
 }
 
+/** The non-empty cells at `columnIndexes`. */
+export function readCells({ cells }: SheetRow, columnIndexes: number[]): string[] {
+  return columnIndexes.map((index) => unwrapCell(cells[index])).filter((cell) => cell !== '');
+}
+
 /** Removes the `="…"` with which exports keep a value as text, and quotes that follow a space. */
-export function unwrapCell(cell = ''): string {
+function unwrapCell(cell = ''): string {
   return cell.trim().replace(/^=?"([^"]*)"$/, '$1');
 }
 

@@ -51,3 +51,7 @@ export function requireImportFormat(fileName: string, byteCount: number): 'csv' 
   if (byteCount === 0) throw new DomainError('import_empty', `File "${fileName}" has 0 bytes`);
   return /\.xlsx$/i.test(fileName) ? 'xlsx' : 'csv';
 }
+
+export function countImportRows(rows: ImportRow[], status: ImportRowStatus): number {
+  return rows.filter((row) => row.status === status).length;
+}
