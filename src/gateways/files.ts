@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 export interface PickedFile {
   name: string;
   byteCount: number;
+  /** Can be called once. */
   readBase64(): Promise<string>;
 }
 
@@ -27,13 +28,21 @@ export const nativeFiles: FilesGateway = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBase64: () => file.base64() };
+    return { name: asset.name, byteCount: file.size, readBase64: () => readAndDeleteCopy(file) };
   },
 
   async shareFile({ name, mimeType, text }) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(text);
+    // Bytes, because iOS may drop a leading byte order mark when it converts a string.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType });
   },
 };
+
+/** The picker's copy in the cache holds personal data, which should not outlive its use. */
+async function readAndDeleteCopy(file: File): Promise<string> {
+  const contentBase64 = await file.base64();
+  file.delete();
+  return contentBase64;
+}

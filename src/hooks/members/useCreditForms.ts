@@ -1,0 +1,58 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { booleanField, managerNoteField, textField, type Membership } from '@soleira/domain';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { allowanceHoursField } from './enrollmentForm';
+import { useRuntime } from '../../context/RuntimeContext';
+import { adjustCredits, setMonthlyAllowance } from '../../services/creditService';
+import { formatHoursEntry, parseHoursEntry } from '../../utils/hoursEntry';
+import { useAction } from '../useAction';
+
+const allowanceSchema = object({ allowanceHours: allowanceHoursField });
+const adjustmentSchema = object({
+  isDeduction: booleanField,
+  hours: textField.test('positiveHours', (text) => Boolean(parseHoursEntry(text))),
+  note: managerNoteField.required(),
+});
+
+export function useAllowanceForm(membership: Membership, onSaved: () => void) {
+  const { spaceId, userId } = membership;
+  const runtime = useRuntime();
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(allowanceSchema),
+    defaultValues: { allowanceHours: formatHoursEntry(membership.monthlyAllowanceMinutes) },
+  });
+
+  const submission = useAction(() =>
+    handleSubmit(async ({ allowanceHours }) => {
+      const monthlyAllowanceMinutes = parseHoursEntry(allowanceHours) ?? 0;
+      await setMonthlyAllowance(runtime, { spaceId, userId, monthlyAllowanceMinutes });
+      onSaved();
+    })()
+  );
+
+  return { control, submission };
+}
+
+export type AdjustmentForm = ReturnType<typeof useAdjustmentForm>;
+
+export function useAdjustmentForm({ spaceId, userId }: Membership, onSaved: () => void) {
+  const runtime = useRuntime();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: yupResolver(adjustmentSchema),
+    defaultValues: { isDeduction: false, hours: '', note: '' },
+  });
+
+  const submission = useAction(() =>
+    handleSubmit(async ({ isDeduction, hours, note }) => {
+      const minutes = parseHoursEntry(hours) ?? 0;
+      const deltaMinutes = isDeduction ? -minutes : minutes;
+      await adjustCredits(runtime, { spaceId, userId, deltaMinutes, note });
+      onSaved();
+      reset();
+    })()
+  );
+
+  return { control, submission };
+}

@@ -1,0 +1,52 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { countImportRows, type Door, type ImportRow } from '@soleira/domain';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import {
+  buildEnrollmentRequest,
+  enrollmentFormSchema,
+  getDefaultEnrollment,
+} from './enrollmentForm';
+import type { ImportPreview } from './useImportPreview';
+import { useRuntime } from '../../context/RuntimeContext';
+import { buildImportProgressQuery, importMembers } from '../../services/memberImportService';
+import { useAction } from '../useAction';
+import { useLiveList } from '../useLiveData';
+
+export type MemberImport = ReturnType<typeof useMemberImport>;
+
+/** Imports a previewed file. A retry reuses `importId`, so `addedCount` spans all attempts. */
+export function useMemberImport(spaceId: string, preview: ImportPreview, doors: Door[]) {
+  const { importId, file } = preview;
+  const runtime = useRuntime();
+  const [resultRows, setResultRows] = useState<ImportRow[]>();
+  const progress = useLiveList(buildImportProgressQuery(runtime.firestore, spaceId, importId));
+  const form = useForm({
+    resolver: yupResolver(enrollmentFormSchema),
+    defaultValues: getDefaultEnrollment(doors),
+  });
+
+  const submission = useAction(async () => {
+    const enrollment = buildEnrollmentRequest(form.getValues(), doors);
+    setResultRows(
+      await importMembers(runtime, { spaceId, importId, ...file, ...enrollment, dryRun: false })
+    );
+  });
+
+  const newCount = countImportRows(preview.rows, 'new');
+  // Either the response or the last progress snapshot can arrive first.
+  const addedCount = Math.max(
+    Number(progress.data?.[0]?.changes.memberCount ?? 0),
+    countImportRows(resultRows ?? [], 'new')
+  );
+  const isResponseLost = submission.error !== null && addedCount >= newCount;
+
+  return {
+    form,
+    submission: { ...submission, run: () => void form.handleSubmit(submission.run)() },
+    newCount,
+    addedCount,
+    isComplete: resultRows !== undefined || isResponseLost,
+  };
+}

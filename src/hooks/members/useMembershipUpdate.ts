@@ -1,0 +1,29 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { nameField, type CallableRequest, type Membership } from '@soleira/domain';
+import { useForm } from 'react-hook-form';
+import { object } from 'yup';
+
+import { useRuntime } from '../../context/RuntimeContext';
+import { updateMembership } from '../../services/memberService';
+import { useAction } from '../useAction';
+
+type MembershipChanges = Omit<CallableRequest<'updateMembership'>, 'spaceId' | 'userId'>;
+
+const renameSchema = object({ displayName: nameField });
+
+export function useMembershipUpdate({ spaceId, userId }: Membership, onSaved?: () => void) {
+  const runtime = useRuntime();
+  return useAction(async (changes: MembershipChanges) => {
+    await updateMembership(runtime, { spaceId, userId, ...changes });
+    onSaved?.();
+  });
+}
+
+export function useRenameForm(membership: Membership, onSaved: () => void) {
+  const update = useMembershipUpdate(membership, onSaved);
+  const { control, handleSubmit } = useForm({
+    resolver: yupResolver(renameSchema),
+    defaultValues: { displayName: membership.displayName },
+  });
+  return { control, submission: { ...update, run: () => void handleSubmit(update.run)() } };
+}
