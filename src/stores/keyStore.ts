@@ -20,17 +20,19 @@ import type { ScopedStorage } from './scopedStorage';
 const grantEndingSchema = object({
   grantId: idField,
   grantRevision: integerField,
-  status: createEnumField(['used', 'revoked'] as const),
+  status: createEnumField(['used', 'expired', 'revoked'] as const),
   endedAt: timeField,
 });
-export type GrantEnding = InferType<typeof grantEndingSchema>;
+type GrantEnding = InferType<typeof grantEndingSchema>;
 
 const keyStateSchema = object({
   tokens: createListField(openTokenSchema),
   locks: createListField(lockInfoSchema),
   grantEndings: createListField(grantEndingSchema),
+  /** These outlast the locks of a guest, who needs the number most when the last key has ended. */
+  receptions: createListField(lockInfoSchema.pick(['spaceId', 'receptionPhone'])),
 });
-export type KeyState = InferType<typeof keyStateSchema>;
+type KeyState = InferType<typeof keyStateSchema>;
 
 export function selectKey({ tokens, locks }: KeyState, grant: Grant) {
   return {
@@ -49,6 +51,11 @@ export function applyGrantEndings(grant: Grant, endings: GrantEnding[]): Grant {
   return { ...grant, status: ending.status, endedAt: ending.endedAt };
 }
 
+function selectLastPerSpace(receptions: KeyState['receptions']): KeyState['receptions'] {
+  const phonesBySpaceId = new Map(receptions.map((item) => [item.spaceId, item.receptionPhone]));
+  return [...phonesBySpaceId].map(([spaceId, receptionPhone]) => ({ spaceId, receptionPhone }));
+}
+
 export type KeyStore = ReturnType<typeof createKeyStore>;
 
 /** What the phone needs to open doors offline. Device keys go to secure storage. */
@@ -56,7 +63,7 @@ export function createKeyStore(accountStorage: ScopedStorage) {
   const store = createPersistedStore(accountStorage, {
     key: 'keys',
     schema: keyStateSchema,
-    defaultState: { tokens: [], locks: [], grantEndings: [] },
+    defaultState: { tokens: [], locks: [], grantEndings: [], receptions: [] },
   });
 
   const getSecretName = ({ deviceId, lockId }: OpenToken) => `deviceKey.${deviceId}.${lockId}`;
@@ -91,10 +98,11 @@ export function createKeyStore(accountStorage: ScopedStorage) {
       const isStillNeeded = ({ grantId, endedAt }: GrantEnding) =>
         serverTime - endedAt < ENDED_GRANT_VISIBILITY_MS ||
         tokens.some((token) => token.grantId === grantId);
-      store.setState(({ grantEndings }) => ({
+      store.setState(({ grantEndings, receptions }) => ({
         tokens,
         locks: lockInfos,
         grantEndings: grantEndings.filter(isStillNeeded),
+        receptions: selectLastPerSpace([...receptions, ...lockInfos]),
       }));
     },
 

@@ -11,7 +11,7 @@ const queuedAttemptSchema = object({
   doorId: idField,
   event: unconfirmedEventSchema,
 });
-export type QueuedAttempt = InferType<typeof queuedAttemptSchema>;
+type QueuedAttempt = InferType<typeof queuedAttemptSchema>;
 
 const queuedUploadSchema = object({
   id: idField,

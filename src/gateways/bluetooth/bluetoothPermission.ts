@@ -40,7 +40,7 @@ function readIosAuthorization(): Promise<PermissionStatus> {
   });
 }
 
-const androidPermission: Permission = {
+export const androidPermission: Permission = {
   getStatus: getAndroidStatus,
   async request() {
     if (!isBeforeAndroid12()) await PermissionsAndroid.requestMultiple([...ANDROID_PERMISSIONS]);
@@ -49,7 +49,7 @@ const androidPermission: Permission = {
   },
 };
 
-const iosPermission: Permission = {
+export const iosPermission: Permission = {
   getStatus: async () => ((await wasRequested()) ? readIosAuthorization() : 'undetermined'),
   async request() {
     const status = await readIosAuthorization();
@@ -57,5 +57,3 @@ const iosPermission: Permission = {
     return status;
   },
 };
-
-export const bluetoothPermission = Platform.OS === 'android' ? androidPermission : iosPermission;

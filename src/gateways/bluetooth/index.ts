@@ -1,10 +1,11 @@
 import type { LockTransport } from '@soleira/lock-protocol/phone';
+import { Platform } from 'react-native';
 
 import type { Permission } from '../permission';
 import { watchBluetoothState, type BluetoothState } from './bleManager';
 import { startBleScan, type ScanListener } from './bleScan';
 import { createBleTransport } from './bleTransport';
-import { bluetoothPermission, isBeforeAndroid12 } from './bluetoothPermission';
+import { androidPermission, iosPermission, isBeforeAndroid12 } from './bluetoothPermission';
 
 export type { BluetoothState } from './bleManager';
 export type { ScanListener, ScanResult } from './bleScan';
@@ -23,7 +24,7 @@ export interface BluetoothGateway {
 
 export function createNativeBluetooth(): BluetoothGateway {
   return {
-    permission: bluetoothPermission,
+    permission: Platform.OS === 'android' ? androidPermission : iosPermission,
     requiresLocation: isBeforeAndroid12(),
     watchState: watchBluetoothState,
     startScan: startBleScan,

@@ -2,7 +2,7 @@ import type { Channel, Grant } from '@soleira/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProximityScan } from './useLockScan';
+import { useProximityScan } from './useProximity';
 import { useOpeningServices } from '../../context/OpeningContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { OpeningOutcome } from '../../services/opening/outcome';
@@ -10,7 +10,7 @@ import { logError } from '../../utils/logError';
 
 const RESULT_DURATIONS_MS = { opened: 4_000, failed: 45_000 };
 
-export type OpeningState =
+type OpeningState =
   | { status: 'idle' | 'pending'; channel?: Channel }
   | Exclude<OpeningOutcome, { status: 'cancelled' }>;
 

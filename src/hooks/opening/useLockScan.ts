@@ -5,7 +5,6 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useBluetoothStatus } from './useBluetoothStatus';
 import { useOpeningServices } from '../../context/OpeningContext';
-import { useRuntime } from '../../context/RuntimeContext';
 import { listDetectedLocks } from '../../services/opening/detections';
 
 /** Scans while `isEnabled` and the screen is focused. Results do not render the caller again. */
@@ -16,14 +15,9 @@ export function useScanWhileFocused(isEnabled: boolean): void {
   );
 }
 
-/** Scans for the doors around the user if location access allows it, and returns whether it does. */
-export function useProximityScan(): boolean {
-  const isAllowed = useStore(
-    useRuntime().permissions.store,
-    ({ location }) => location === 'granted'
-  );
-  useScanWhileFocused(isAllowed);
-  return isAllowed;
+/** True once the scan has run long enough to conclude that a lock is absent. */
+export function useHasScanResults(): boolean {
+  return useStore(useOpeningServices().scanner.store, ({ hasScanResults }) => hasScanResults);
 }
 
 /** Lists every lock that advertises, strongest signal first. */
@@ -36,6 +30,6 @@ export function useLockScan(isEnabled = true) {
       scanner.store,
       useShallow(({ detections }) => listDetectedLocks(detections))
     ),
-    hasScanResults: useStore(scanner.store, ({ hasScanResults }) => hasScanResults),
+    hasScanResults: useHasScanResults(),
   };
 }

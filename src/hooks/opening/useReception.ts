@@ -11,13 +11,15 @@ import { useOwnMembership } from '../useOwnAccess';
 /** The space's reception, or null if it has no number. Guests know the number from their tokens. */
 export function useReception(spaceId: string) {
   const { firestore, gateways } = useRuntime();
-  const lock = useStore(useOpeningServices().keys.store, ({ locks }) =>
-    locks.find((candidate) => candidate.spaceId === spaceId)
+  const reception = useStore(useOpeningServices().keys.store, ({ receptions }) =>
+    receptions.find((candidate) => candidate.spaceId === spaceId)
   );
   const canReadSpace = useOwnMembership(spaceId)?.status === 'active';
-  const space = useLiveDocument(canReadSpace && !lock ? buildSpaceQuery(firestore, spaceId) : null);
+  const space = useLiveDocument(
+    canReadSpace && !reception ? buildSpaceQuery(firestore, spaceId) : null
+  );
 
-  const phone = (lock ?? space.data)?.receptionPhone;
+  const phone = (reception ?? space.data)?.receptionPhone;
   if (!phone) return null;
   return {
     formattedPhone: formatPhone(phone),

@@ -13,6 +13,8 @@ export interface OpeningDependencies extends Pick<
   accountStorage: ScopedStorage;
   api: Pick<Runtime['api'], 'callFunction'>;
   gateways: Pick<Gateways, 'biometrics' | 'bluetooth' | 'location' | 'system'>;
+  /** Ignores whether Firestore is reachable, which is stale when a background task wakes the app. */
+  canSendCalls: () => boolean;
   /** True if a call can be expected to reach the server as `userId`. */
   isOnline: () => boolean;
   /** Calls `listener` when `isOnline` may have changed. Returns a function that unsubscribes. */
@@ -25,11 +27,14 @@ export function getOpeningDependencies(
 ): OpeningDependencies {
   // While another user signs in, Auth has that user before this account is replaced.
   const hasOtherUser = () => (runtime.auth.currentUser?.uid ?? userId) !== userId;
+  const canSendCalls = () =>
+    isOnline({ ...runtime.connectivity.getState(), isServerReachable: true }) && !hasOtherUser();
   return {
     ...runtime,
     userId,
     accountStorage: storage,
-    isOnline: () => isOnline(runtime.connectivity.getState()) && !hasOtherUser(),
+    canSendCalls,
+    isOnline: () => canSendCalls() && runtime.connectivity.getState().isServerReachable,
     watchConnectivity: runtime.connectivity.subscribe,
   };
 }

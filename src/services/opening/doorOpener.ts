@@ -19,7 +19,7 @@ import { logError } from '../../utils/logError';
 /** Leaves half of an attempt's time for the internet channel. */
 const CONNECT_TIMEOUT_WITH_FALLBACK_MS = OPENING_TIMEOUT_MS / 2;
 
-export interface OpeningRequest {
+interface OpeningRequest {
   grant: Grant;
   /** Shown by the biometric check. */
   promptMessage: string;

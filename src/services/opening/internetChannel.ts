@@ -46,7 +46,8 @@ function recordRefusal(
   const errorCode = errorCodes[reason];
   if (errorCode === 'unavailable') logAttempt(context, attempt, { channel, result: 'timeout' });
   if (errorCode === 'permission-denied' && reason !== 'grant_used') {
-    context.keys.endGrant(attempt.grant, 'revoked', context.clock.getTime());
+    const status = reason === 'grant_expired' ? 'expired' : 'revoked';
+    context.keys.endGrant(attempt.grant, status, context.clock.getTime());
   }
   return { status: 'failed', reason: FAILURES_BY_ERROR_REASON[reason] ?? 'unexpected', channel };
 }

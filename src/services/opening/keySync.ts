@@ -11,12 +11,12 @@ export type KeySync = ReturnType<typeof createKeySync>;
 
 /** Exchanges tokens and events with the server. Offline, each function does nothing. */
 export function createKeySync(
-  { api, clock, userId, isOnline }: OpeningDependencies,
+  { api, clock, userId, canSendCalls }: OpeningDependencies,
   keys: KeyStore,
   uploadQueue: UploadQueue
 ) {
   const refreshTokens = coalesceCalls(async () => {
-    if (!isOnline()) return;
+    if (!canSendCalls()) return;
     const requestedAt = Date.now();
     const response = await api.callFunction('issueOpenTokens', {});
     if (Date.now() - requestedAt <= MAX_CLOCK_ROUND_TRIP_MS)
@@ -25,7 +25,7 @@ export function createKeySync(
   });
 
   const flushQueue = coalesceCalls(async () => {
-    while (isOnline()) {
+    while (canSendCalls()) {
       const batch = selectUploadBatch(uploadQueue.store.getState().uploads, userId);
       if (batch.length === 0) return;
       const { locks } = await api.callFunction('uploadAccessEvents', buildUploadRequest(batch));
