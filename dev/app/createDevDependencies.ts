@@ -35,7 +35,9 @@ function selectBrowserGateways({ photos, storage, system }: Gateways, fakes: Gat
 
 export function createDevDependencies() {
   const isBrowser = Platform.OS === 'web';
+  const native = createNativeGateways();
   const phoneState = createFakePhoneState();
+  phoneState.setState({ pushToken: native.system.generateUuid() });
   const fakes = createFakeGateways(phoneState, remoteLockSite);
   const selectGateways = isBrowser ? selectBrowserGateways : selectPhoneGateways;
   const persistence = isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
@@ -46,7 +48,7 @@ export function createDevDependencies() {
     phoneState,
     dependencies: {
       firebase: connectToEmulators({ host: devServerUrl.hostname, persistence }),
-      gateways: selectGateways(createNativeGateways(), fakes),
+      gateways: selectGateways(native, fakes),
     },
   };
 }

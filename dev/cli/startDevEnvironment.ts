@@ -87,7 +87,7 @@ async function startEnvironment(): Promise<void> {
   const context = createEmulatorContext();
   const { lockSite, logins } = await seedEmulators(context);
   await startDevServer({
-    firestore: context.firestore,
+    context,
     lockSite,
     logins,
     host,

@@ -21,6 +21,10 @@ export interface FakePhone {
   /** The QR code in front of the camera. */
   qrText: string | null;
   contactPhones: string[] | null;
+  /** Null makes push unavailable. */
+  pushToken: string | null;
+  /** The data of a tapped notification, until the app has received it. */
+  tappedPushData: object | null;
   pickedFile: PickedFile | null;
   pickedJpegBase64: string | null;
   sharedFiles: TextFile[];
@@ -46,6 +50,8 @@ export function createFakePhoneState(): FakePhoneState {
     biometricResult: 'authenticated',
     qrText: null,
     contactPhones: ['(11) 98765-4321'],
+    pushToken: null,
+    tappedPushData: null,
     pickedFile: null,
     pickedJpegBase64: null,
     sharedFiles: [],

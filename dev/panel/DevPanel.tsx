@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LockControls } from './LockControls';
+import { PushControls } from './PushControls';
 import { useDevOverview } from './useDevOverview';
 import {
   Banner,
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
   },
 });
 
-function PanelContent({ phoneState }: DevPanelProps) {
+function PanelContent({ phoneState, onClose }: DevPanelProps & { onClose: () => void }) {
   const phone = useStore(phoneState);
   const { overview, updateLock } = useDevOverview();
   const lastSms = overview?.lastSms;
@@ -72,6 +73,7 @@ function PanelContent({ phoneState }: DevPanelProps) {
           onChange={(isBluetoothOn) => phoneState.setState({ isBluetoothOn })}
         />
       </RowGroup>
+      <PushControls phoneState={phoneState} onClose={onClose} />
       {overview?.locks.map((lock) => (
         <LockControls
           key={lock.serial}
@@ -100,7 +102,7 @@ export function DevPanel({ phoneState }: DevPanelProps) {
   }
   return (
     <BottomSheet title="Dev panel" onClose={() => setIsOpen(false)}>
-      <PanelContent phoneState={phoneState} />
+      <PanelContent phoneState={phoneState} onClose={() => setIsOpen(false)} />
     </BottomSheet>
   );
 }

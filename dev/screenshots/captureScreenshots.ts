@@ -49,7 +49,7 @@ async function captureScenario(browser: Browser, previewUrl: string, name: strin
   const seed = await seedEmulators(context, generatePhone);
   const devServer = await startDevServer({
     ...seed,
-    firestore: context.firestore,
+    context,
     host: LOOPBACK_HOST,
     port: 0,
   });

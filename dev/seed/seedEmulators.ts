@@ -3,6 +3,7 @@ import { DAY_MS, type Door } from '@soleira/domain';
 import type { ServerContext } from '../../functions/src/runtime/context';
 import { getFunctionsUrl } from '../emulatorConfig';
 import { seedBookings, seedOpenings } from './seedHistory';
+import { seedInbox } from './seedInbox';
 import { listTestLogins, seedPeople, type SeededPeople } from './seedPeople';
 import { seedRooms } from './seedRooms';
 import { insertDoor, insertGrant, insertShare, insertSpace } from '../fixtures/documents';
@@ -32,10 +33,6 @@ async function seedGrants(context: ServerContext, people: SeededPeople, doors: S
     ...[doors.secondFloor, doors.ipe, doors.studio].map((door) =>
       insertGrant(context, manager, door)
     ),
-    insertShare(context, secondFloor, guest, { type: 'single_use', status: 'pending' }),
-    insertShare(context, secondFloor, lowCreditMember, {
-      schedule: { weekdays: [2, 4], startMinute: 7 * 60, endMinute: 11 * 60 },
-    }),
     insertShare(context, entrance, userWithoutAccess, {
       type: 'single_use',
       status: 'used',
@@ -103,6 +100,7 @@ export async function seedEmulators(context: ServerContext, getPhone = getTestPh
 
   const grants = await seedGrants(context, people, doors);
   await seedBookings(context, people, rooms);
+  await seedInbox(context, people, doors.secondFloor);
   await seedOpenings(
     context,
     [grants.entrance, grants.guestEntrance, ...grants.otherEntrances],

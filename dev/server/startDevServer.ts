@@ -5,11 +5,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { DevOverview, LockSummary, LockUpdate, TestLogin } from './api';
 import { attachBluetoothBridge } from './bluetoothBridge';
-import { PUSH_COLLECTION, SMS_COLLECTION } from '../functions/fakeSenders';
+import { listPushMessages, sendTestPushMessage } from './pushMessages';
+import type { ServerContext } from '../../functions/src/runtime/context';
+import { SMS_COLLECTION } from '../functions/fakeSenders';
 import type { LocalLockSite, SiteLock } from '../lockSite/createLocalLockSite';
 
 interface DevServerOptions {
-  firestore: Firestore;
+  context: ServerContext;
   lockSite: LocalLockSite;
   logins: TestLogin[];
   host: string;
@@ -37,27 +39,15 @@ async function findLastSms(firestore: Firestore): Promise<DevOverview['lastSms']
   return message ? { phone: message.get('phone'), text: message.get('text') } : null;
 }
 
-async function dequeuePushMessages(firestore: Firestore, token: string) {
-  const { docs } = await firestore.collection(PUSH_COLLECTION).where('token', '==', token).get();
-  await Promise.all(docs.map((message) => message.ref.delete()));
-  return docs.map((message) => message.data());
-}
-
 /** Serves the simulated locks, the fake push messages and the dev panel's data to every phone. */
-export async function startDevServer({
-  firestore,
-  lockSite,
-  logins,
-  host,
-  port,
-}: DevServerOptions) {
+export async function startDevServer({ context, lockSite, logins, host, port }: DevServerOptions) {
   const app = express().use(express.json(), (_request, response, next) => {
     response.set({ 'access-control-allow-origin': '*', 'access-control-allow-headers': '*' });
     next();
   });
 
   app.get('/overview', async (_request, response) => {
-    const lastSms = await findLastSms(firestore);
+    const lastSms = await findLastSms(context.firestore);
     response.json({
       logins,
       lastSms,
@@ -78,7 +68,11 @@ export async function startDevServer({
     )
   );
   app.post('/push-messages', async (request, response) => {
-    response.json(await dequeuePushMessages(firestore, request.body.token));
+    response.json(await listPushMessages(context, request.body.token));
+  });
+  app.post('/push-messages/test', async (request, response) => {
+    await sendTestPushMessage(context, request.body.token);
+    response.json(await listPushMessages(context, request.body.token));
   });
 
   const server = app.listen(port, host);

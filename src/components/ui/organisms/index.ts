@@ -4,4 +4,5 @@ export * from './DateTimeInput';
 export * from './OptionSheet';
 export * from './RowGroup';
 export * from './ScreenHeader';
+export * from './SwipeableRow';
 export * from './Toaster';
