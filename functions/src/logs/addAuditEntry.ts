@@ -6,11 +6,13 @@ import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
 type AuditFields = Pick<AuditEntry, 'spaceId' | 'action' | 'targetId'> &
-  Partial<Pick<AuditEntry, 'targetName' | 'targetUserId' | 'changes'>>;
+  Partial<Pick<AuditEntry, 'id' | 'targetName' | 'targetUserId' | 'changes'>>;
 
 /** Logs a manager action in the transaction that makes the change. */
-export function addAuditEntry(scope: TransactionScope<CallerContext>, fields: AuditFields): void {
-  const id = randomUUID();
+export function addAuditEntry(
+  scope: TransactionScope<CallerContext>,
+  { id = randomUUID(), ...fields }: AuditFields
+): void {
   scope.transaction.create(scope.collections.auditEntries.doc(id), {
     id,
     actorId: scope.caller.userId,

@@ -1,6 +1,11 @@
-import { getLocalDay, type CallableRequest, type CallableResponse } from '@soleira/domain';
+import {
+  getLocalDay,
+  SHARE_TYPES,
+  type CallableRequest,
+  type CallableResponse,
+} from '@soleira/domain';
 
-import { countDocuments, filterByTimeRange } from './spaceQueries';
+import { countDocuments, selectTimeRange } from './spaceQueries';
 import { queryDocuments } from '../firestore/documents';
 import { requireManager } from '../members/authorization';
 import type { CallerContext } from '../runtime/context';
@@ -13,6 +18,15 @@ export async function getSpaceSummary(
   const today = getLocalDay(context.getTime(), timezone);
   const { accessEvents, announcements, bookings, grants, memberships } = context.collections;
   const members = memberships.where('spaceId', '==', spaceId);
+  const openings = accessEvents.where('spaceId', '==', spaceId).where('result', '==', 'opened');
+  const uncancelledBookings = bookings
+    .where('spaceId', '==', spaceId)
+    .where('status', 'in', ['confirmed', 'completed']);
+  const activeShares = grants
+    .where('spaceId', '==', spaceId)
+    .where('status', '==', 'active')
+    .where('type', 'in', SHARE_TYPES)
+    .where('bookingId', '==', null);
 
   const [
     openingCount,
@@ -22,24 +36,11 @@ export async function getSpaceSummary(
     activeShareCount,
     [lastAnnouncement],
   ] = await Promise.all([
-    countDocuments(
-      filterByTimeRange(accessEvents, 'at', today)
-        .where('spaceId', '==', spaceId)
-        .where('result', '==', 'opened')
-    ),
-    countDocuments(
-      filterByTimeRange(bookings, 'startsAt', today)
-        .where('spaceId', '==', spaceId)
-        .where('status', 'in', ['confirmed', 'completed'])
-    ),
+    countDocuments(selectTimeRange(openings, 'at', today)),
+    countDocuments(selectTimeRange(uncancelledBookings, 'startsAt', today)),
     countDocuments(members.where('status', '==', 'active')),
     countDocuments(members.where('status', '==', 'suspended')),
-    countDocuments(
-      grants
-        .where('spaceId', '==', spaceId)
-        .where('status', '==', 'active')
-        .where('sharedBy', '!=', null)
-    ),
+    countDocuments(activeShares),
     queryDocuments(
       context,
       announcements.where('spaceId', '==', spaceId).orderBy('createdAt', 'desc').limit(1)

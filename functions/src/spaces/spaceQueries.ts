@@ -1,16 +1,22 @@
 import type { TimeInterval } from '@soleira/domain';
-import type { Query } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 
 import { toTimestamp } from '../firestore/collections';
 
-export function filterByTimeRange<Document>(
+/**
+ * The results of `query` within the interval, latest first. The bounds are cursors, because
+ * Firestore merges indexes for a query that has only equality filters and an order.
+ */
+export function selectTimeRange<Document>(
   query: Query<Document>,
   timeField: keyof Document & string,
   { startsAt, endsAt }: TimeInterval
 ): Query<Document> {
   return query
-    .where(timeField, '>=', toTimestamp(startsAt))
-    .where(timeField, '<', toTimestamp(endsAt));
+    .orderBy(timeField, 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .startAfter(toTimestamp(endsAt))
+    .endAt(toTimestamp(startsAt));
 }
 
 /** Billed as one read per 1,000 documents. */

@@ -1,6 +1,13 @@
 import { mixed, object, type InferType } from 'yup';
 
 import { createEnumField, idField, textField, timeField } from '../common/fields';
+import type { TimeInterval } from '../common/time';
+import type { DoorFields } from '../doors/api';
+import type { WeeklySchedule } from '../grants/schedule';
+import type { LockSettings } from '../locks/lockSettings';
+import type { Membership } from '../members/membership';
+import type { Room } from '../rooms/room';
+import type { Space } from '../spaces/space';
 
 export const AUDIT_ACTIONS = [
   'space_updated',
@@ -31,6 +38,26 @@ export const AUDIT_ACTIONS = [
 ] as const;
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
+/** Every value that an action may record. */
+export interface AuditValues
+  extends
+    DoorFields,
+    LockSettings,
+    TimeInterval,
+    Pick<Membership, 'role' | 'status' | 'usesCredits' | 'monthlyAllowanceMinutes'>,
+    Pick<Room, 'capacity' | 'resources' | 'creditsPerHour' | 'photoUrls'>,
+    Pick<Space, 'bookableHours'> {
+  hasReceptionPhone: boolean;
+  isRenamed: boolean;
+  doorIds: string[];
+  memberCount: number;
+  deltaMinutes: number;
+  note: string;
+  schedule: WeeklySchedule | null;
+  serial: string;
+  reason: string;
+}
+
 /** One manager action. It refers to people by id and never holds a person's name or number. */
 export const auditEntrySchema = object({
   id: idField,
@@ -43,7 +70,7 @@ export const auditEntrySchema = object({
   /** The person concerned. */
   targetUserId: idField.nullable(),
   /** The new value of each changed field. */
-  changes: mixed<Record<string, unknown>>().required(),
+  changes: mixed<Partial<AuditValues>>().required(),
   createdAt: timeField,
 });
 export type AuditEntry = InferType<typeof auditEntrySchema>;

@@ -1,2 +1,4 @@
 export * from './api';
 export * from './auditEntry';
+export * from './exportLimits';
+export * from './person';

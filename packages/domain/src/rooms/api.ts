@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type InferType } from 'yup';
 
 import {
   MAX_CREDITS_PER_HOUR,
@@ -30,6 +30,7 @@ export const roomFieldsSchema = object({
   resources: createListField(nameField.max(MAX_RESOURCE_LENGTH)).max(MAX_ROOM_RESOURCES),
   creditsPerHour: integerField.min(0).max(MAX_CREDITS_PER_HOUR),
 });
+export type RoomFields = InferType<typeof roomFieldsSchema>;
 
 export const roomRequestSchemas = {
   createRoom: roomFieldsSchema.shape({ requestId: idField, spaceId: idField }),

@@ -1,3 +1,4 @@
 export * from './api';
 export * from './space';
+export * from './spaceRules';
 export * from './spaceSummary';

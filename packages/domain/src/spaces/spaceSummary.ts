@@ -12,6 +12,7 @@ export const spaceSummarySchema = object({
   bookingCount: integerField,
   activeMemberCount: integerField,
   suspendedMemberCount: integerField,
+  /** Accepted shares, without those of a booking. */
   activeShareCount: integerField,
   lastAnnouncementAt: timeField.nullable(),
 });

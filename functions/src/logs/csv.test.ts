@@ -1,0 +1,26 @@
+import { formatCsvRows, formatCsvTime } from './csv';
+
+describe('formatCsvRows', () => {
+  it.each(['=1+1', '+55', '-1', '@SUM(A1)', '\t=1+1', '=1+1\nsecond line', '007', '1/2', '1E5'])(
+    'marks %j as text',
+    async (text) => {
+      expect(await formatCsvRows([[text]])).toBe(`"'${text}"\r\n`);
+    }
+  );
+
+  it.each(['Ana-Maria', 'Sala 1/2', '101', -90])('writes %j unchanged', async (cell) => {
+    expect(await formatCsvRows([[cell]])).toBe(`${cell}\r\n`);
+  });
+
+  it('returns no text for no rows', async () => {
+    expect(await formatCsvRows([])).toBe('');
+  });
+});
+
+describe('formatCsvTime', () => {
+  it('uses the offset that the zone had at that time', () => {
+    expect(formatCsvTime(Date.parse('2027-07-01T23:30:05Z'), 'Europe/Lisbon')).toBe(
+      '2027-07-02 00:30:05'
+    );
+  });
+});
