@@ -1,11 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   addLocalDays,
   HOUR_MS,
   MINUTE_MS,
   setLocalMinute,
-  type AccessEvent,
   type Grant,
   type Lock,
   type Room,
@@ -13,6 +10,7 @@ import {
 
 import type { SeededPeople } from './seedPeople';
 import type { ServerContext } from '../../functions/src/runtime/context';
+import { buildAccessEvent } from '../fixtures/accessEvents';
 import { insertAllowance, insertBooking, insertCredits } from '../fixtures/bookings';
 
 const PAST_OPENINGS = [
@@ -28,22 +26,14 @@ export async function seedOpenings(
   lock: Lock
 ): Promise<void> {
   const events = grants.flatMap((grant, grantIndex) =>
-    PAST_OPENINGS.map(({ minutesAgo, channel, result }): AccessEvent => ({
-      id: randomUUID(),
-      attemptId: randomUUID(),
-      lockId: lock.id,
-      doorId: grant.doorId,
-      spaceId: grant.spaceId,
-      userId: grant.userId,
-      grantId: grant.id,
-      sharedBy: grant.sharedBy,
-      channel,
-      result,
-      confirmed: result === 'opened',
-      sequence: null,
-      isAfterRevocation: false,
-      at: context.getTime() - (minutesAgo + grantIndex * 17) * MINUTE_MS,
-    }))
+    PAST_OPENINGS.map(({ minutesAgo, channel, result }) =>
+      buildAccessEvent(grant, lock, {
+        channel,
+        result,
+        confirmed: result === 'opened',
+        at: context.getTime() - (minutesAgo + grantIndex * 17) * MINUTE_MS,
+      })
+    )
   );
   await Promise.all(
     events.map((event) => context.collections.accessEvents.doc(event.id).create(event))

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { resolvePhotoUrl } from '@soleira/domain';
 
+import { createPhotoUpload } from '../../../dev/fixtures/photos';
 import { addPhoto } from '../../../functions/src/photos/photoStore';
 import { runTransaction } from '../../../functions/src/runtime/transaction';
-import { createPhotoUpload } from '../../support/photos';
 import { createTestServer } from '../../support/testServer';
 
 function storePhoto(server, upload) {

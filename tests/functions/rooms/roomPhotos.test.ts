@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { buildPhotoUrl } from '@soleira/domain';
 
 import { insertMember, insertRoom, insertSpace } from '../../../dev/fixtures/documents';
+import { createPhotoUpload } from '../../../dev/fixtures/photos';
 import { getPhotos } from '../../../functions/src/photos/photoStore';
-import { createPhotoUpload } from '../../support/photos';
 import { createTestServer, expectRefusal } from '../../support/testServer';
 
 async function setUpPhotos(photoCount) {
