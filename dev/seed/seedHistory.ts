@@ -10,7 +10,7 @@ import {
 
 import type { SeededPeople } from './seedPeople';
 import type { ServerContext } from '../../functions/src/runtime/context';
-import { buildAccessEvent } from '../fixtures/accessEvents';
+import { insertAccessEvents } from '../fixtures/accessEvents';
 import { insertAllowance, insertBooking, insertCredits } from '../fixtures/bookings';
 
 const PAST_OPENINGS = [
@@ -25,19 +25,16 @@ export async function seedOpenings(
   grants: Grant[],
   lock: Lock
 ): Promise<void> {
-  const events = grants.flatMap((grant, grantIndex) =>
-    PAST_OPENINGS.map(({ minutesAgo, channel, result }) =>
-      buildAccessEvent(grant, lock, {
-        channel,
-        result,
-        confirmed: result === 'opened',
-        at: context.getTime() - (minutesAgo + grantIndex * 17) * MINUTE_MS,
-      })
-    )
-  );
-  await Promise.all(
-    events.map((event) => context.collections.accessEvents.doc(event.id).create(event))
-  );
+  for (const [grantIndex, grant] of grants.entries()) {
+    const fieldsList = PAST_OPENINGS.map(({ minutesAgo, channel, result }) => ({
+      lockId: lock.id,
+      channel,
+      result,
+      confirmed: result === 'opened',
+      at: context.getTime() - (minutesAgo + grantIndex * 17) * MINUTE_MS,
+    }));
+    await insertAccessEvents(context, grant, fieldsList);
+  }
 }
 
 export async function seedBookings(

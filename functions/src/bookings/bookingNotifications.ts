@@ -12,6 +12,7 @@ import {
 
 import { bookingTexts, type BookingTexts } from './texts';
 import { addNotification, findRecipient, type NotificationContent } from '../messaging/notifyUser';
+import { formatSmsName } from '../notifications/formatSmsName';
 import type { TransactionScope } from '../runtime/transaction';
 
 type MeetingChange = keyof BookingTexts['guestTitles'];
@@ -93,7 +94,8 @@ async function notifyGuest(
   // A guest who has not signed in knows of the meeting only from the invitation SMS.
   if (change === 'cancelled' && recipient.devices.length === 0) {
     const { title, body } = content.getText(recipient.locale);
-    const text = `${booking.spaceName}: ${title}\n${body}`;
+    const lines = [`${booking.spaceName}: ${title}`, ...body.split('\n')];
+    const text = lines.map(formatSmsName).join('\n');
     scope.outbox.smsMessages.push({ phone: grant.inviteePhone, text });
   }
 }
