@@ -1,4 +1,4 @@
-import type { Booking } from '@soleira/domain';
+import { listSlotStarts, type Booking } from '@soleira/domain';
 import { ICalCalendar } from 'ical-generator';
 
 import type { Runtime } from './runtime';
@@ -13,6 +13,8 @@ export function shareCalendarFile(
   const calendar = new ICalCalendar({ prodId: PRODUCT_ID });
   calendar.createEvent({
     id: booking.id,
+    // A calendar replaces an imported event only if SEQUENCE is higher. Each extension adds slots.
+    sequence: listSlotStarts(booking).length,
     stamp: new Date(clock.getTime()),
     start: new Date(booking.startsAt),
     end: new Date(booking.endsAt),
@@ -23,6 +25,7 @@ export function shareCalendarFile(
   return gateways.files.shareFile({
     name: `${i18n.t('bookings:calendar.fileName')}.ics`,
     mimeType: 'text/calendar',
-    text: calendar.toString(),
+    // RFC 5545 ends every line with CRLF; the library omits the last one.
+    text: `${calendar.toString()}\r\n`,
   });
 }

@@ -23,6 +23,17 @@ export function getLongestBooking(startsAt: number): TimeInterval {
   return { startsAt, endsAt: startsAt + MAX_BOOKING_MINUTES * MINUTE_MS };
 }
 
+/** The first of `days` that has a future slot within the bookable hours. */
+export function findFirstBookableDay(
+  space: SpaceHours,
+  days: TimeInterval[],
+  now: number
+): TimeInterval | undefined {
+  return days.find((day) =>
+    listDaySlots(space, day, new Set(), now).some(({ status }) => status === 'free')
+  );
+}
+
 /** The free and taken slots of `range`, which lies within one local day. */
 export function listGridSlots(
   space: SpaceHours,

@@ -19,6 +19,7 @@ export function useBookingExtension(
   const runtime = useRuntime();
   const now = useCurrentSlotStart(space.timezone);
   const takenSlots = useTakenSlots(room, getLongestBooking(booking.startsAt));
+  const [initialEnd] = useState(booking.endsAt);
   const [chosenEnd, selectEnd] = useState<number>();
 
   const ends = useMemo(
@@ -39,6 +40,8 @@ export function useBookingExtension(
       addedInterval,
       quote: buildCreditQuote(membership, room, [addedInterval], now),
       violation: findExtensionViolation(space, booking, endsAt, now),
+      /** True when the request succeeded but its response was lost; a retry would extend again. */
+      isExtended: booking.endsAt > initialEnd,
     },
     submission.isPending
   );

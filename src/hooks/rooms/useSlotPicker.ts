@@ -11,7 +11,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { BookableRoom } from './useBookableRoom';
 import { useCurrentSlotStart } from './useCurrentSlotStart';
 import { useTakenSlots } from './useTakenSlots';
-import { getLongestBooking, listGridSlots } from '../../utils/slotGrid';
+import { findFirstBookableDay, getLongestBooking, listGridSlots } from '../../utils/slotGrid';
 import { areSlotsFree, toggleSlot, type SlotSelection } from '../../utils/slotSelection';
 
 export type SlotPicker = ReturnType<typeof useSlotPicker>;
@@ -35,7 +35,7 @@ export function useSlotPicker(bookableRoom: BookableRoom) {
   const now = useCurrentSlotStart(space.timezone);
   const days = useMemo(() => listBookingDays(now, space.timezone), [now, space.timezone]);
   const today = useMemo(() => getLocalDay(now, space.timezone), [now, space.timezone]);
-  const [chosenDay, setChosenDay] = useState(today);
+  const [chosenDay, setChosenDay] = useState(() => findFirstBookableDay(space, days, now) ?? today);
   const [chosenSlots, setChosenSlots] = useState<SlotSelection | null>(null);
 
   const day = chosenDay.endsAt > now ? chosenDay : today;

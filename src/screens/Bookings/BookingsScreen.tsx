@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { BookingListItem } from './components/BookingListItem';
-import { ReminderOffer } from './components/ReminderOffer';
 import { ListPage } from '../../components/Page';
+import { PushPermissionOffer } from '../../components/PushPermissionOffer';
 import { SegmentedControl } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { usePastBookings, useUpcomingBookings } from '../../hooks/bookings/useOwnBookings';
@@ -44,7 +44,11 @@ export function BookingsScreen({ navigation, route }: BottomTabScreenProps<TabPa
           showsSpaceName={hasSeveralSpaces}
         />
       )}
-      listFooter={listName === 'upcoming' && bookings.length > 0 ? <ReminderOffer /> : null}
+      listFooter={
+        listName === 'upcoming' && bookings.length > 0 ? (
+          <PushPermissionOffer message={t('reminder.offer')} />
+        ) : null
+      }
       emptyMessage={{
         icon: 'calendar-outline',
         title: t(`empty.${listName}.title`),

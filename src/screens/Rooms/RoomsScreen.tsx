@@ -4,7 +4,7 @@ import { BalanceButton } from './components/BalanceButton';
 import { RoomListPage } from './components/RoomListPage';
 import { Page } from '../../components/Page';
 import { SpaceSwitcher } from '../../components/SpaceSwitcher';
-import { UnbookableRoomStatus } from '../../components/UnbookableRoomStatus';
+import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
 import { useCoworkingMemberships, useSpaceSelection } from '../../hooks/useOwnAccess';
 
 export function RoomsScreen() {

@@ -35,6 +35,12 @@ describe('listWeeklyOccurrences', () => {
 
     expect(occurrences).toHaveLength(expectedCount);
   });
+
+  it('omits the first occurrence once it has started', () => {
+    const first = buildInterval('2027-06-01');
+
+    expect(listWeeklyOccurrences(first, timezone, first.startsAt)[0].weekOffset).toBe(1);
+  });
 });
 
 describe('getOccurrenceStatus', () => {

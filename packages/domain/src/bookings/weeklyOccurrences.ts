@@ -23,7 +23,7 @@ export function getWeeklyInterval(
   return { startsAt, endsAt: startsAt + (first.endsAt - first.startsAt) };
 }
 
-/** `first` and each weekly repeat of it that starts within the booking horizon. */
+/** Of `first` and its weekly repeats, those that start after `now` and within the booking horizon. */
 export function listWeeklyOccurrences(
   first: TimeInterval,
   timezone: string,
@@ -32,7 +32,7 @@ export function listWeeklyOccurrences(
   return Array.from({ length: MAX_WEEKLY_OCCURRENCES }, (_, weekOffset) => ({
     weekOffset,
     ...getWeeklyInterval(first, weekOffset, timezone),
-  })).filter(({ startsAt }) => isWithinBookingHorizon(startsAt, now));
+  })).filter(({ startsAt }) => startsAt > now && isWithinBookingHorizon(startsAt, now));
 }
 
 export function getOccurrenceStatus(

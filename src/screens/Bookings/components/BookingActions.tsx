@@ -6,12 +6,16 @@ import { Banner, ItemRow, RowGroup } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useCalendarExport } from '../../../hooks/bookings/useBookingActions';
 import { useBookingGrants } from '../../../hooks/bookings/useBookingGrants';
-import { useIsOnline } from '../../../hooks/useConnectivity';
 
-export function BookingActions({ booking, onExtend }: { booking: Booking; onExtend: () => void }) {
+interface BookingActionsProps {
+  booking: Booking;
+  canExtend: boolean;
+  onExtend: () => void;
+}
+
+export function BookingActions({ booking, canExtend, onExtend }: BookingActionsProps) {
   const { t } = useTranslation('bookings');
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const hasDoor = Boolean(useBookingGrants(booking.id)?.length);
   const calendarExport = useCalendarExport(booking);
 
@@ -30,7 +34,7 @@ export function BookingActions({ booking, onExtend }: { booking: Booking; onExte
           icon="time-outline"
           title={t('extend.action')}
           subtitle={t('extend.hint')}
-          isDisabled={!isOnline}
+          isDisabled={!canExtend}
           onPress={onExtend}
         />
         <ItemRow

@@ -39,7 +39,7 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
   const isOnline = useIsOnline();
   const { spaceId, roomId } = booking;
   const roomState = useBookableRoom(spaceId, roomId);
-  const room = roomState.status === 'ready' ? roomState.room : undefined;
+  const bookableRoom = roomState.status === 'ready' ? roomState : undefined;
   const [activeSheet, setActiveSheet] = useState<'cancel' | 'end' | 'extend' | null>(null);
   const closeSheet = () => setActiveSheet(null);
 
@@ -65,7 +65,7 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
       );
     }
     const openRoom = () => navigation.navigate(ROUTES.ROOM_DETAIL, { spaceId, roomId });
-    return room && <Button label={t('detail.bookAgain')} onPress={openRoom} />;
+    return bookableRoom && <Button label={t('detail.bookAgain')} onPress={openRoom} />;
   }
 
   return (
@@ -78,18 +78,28 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
         {isInAccessWindow(booking, now) ? (
           <CurrentBookingCard booking={booking} now={now} />
         ) : (
-          <BookingSummaryCard booking={booking} now={now} photoUrl={room?.photoUrls[0]} />
+          <BookingSummaryCard
+            booking={booking}
+            now={now}
+            photoUrl={bookableRoom?.room.photoUrls[0]}
+          />
         )}
         <BookingFacts booking={booking} now={now} />
         {isBookingUpcoming(booking, now) && (
-          <BookingActions booking={booking} onExtend={() => setActiveSheet('extend')} />
+          <BookingActions
+            booking={booking}
+            canExtend={isOnline && bookableRoom !== undefined}
+            onExtend={() => setActiveSheet('extend')}
+          />
         )}
       </Page>
       {activeSheet === 'cancel' && (
         <CancelBookingSheet booking={booking} now={now} onClose={closeSheet} />
       )}
       {activeSheet === 'end' && <EndBookingSheet booking={booking} onClose={closeSheet} />}
-      {activeSheet === 'extend' && <ExtendBookingSheet booking={booking} onClose={closeSheet} />}
+      {activeSheet === 'extend' && bookableRoom && (
+        <ExtendBookingSheet booking={booking} bookableRoom={bookableRoom} onClose={closeSheet} />
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { LoadStatus } from './LoadStatus';
-import { StatusMessage } from './ui';
-import type { UnbookableRoomState } from '../hooks/rooms/useBookableRoom';
+import { LoadStatus } from '../../../components/LoadStatus';
+import { StatusMessage } from '../../../components/ui';
+import type { UnbookableRoomState } from '../../../hooks/rooms/useBookableRoom';
 
 export function UnbookableRoomStatus({ state }: { state: UnbookableRoomState }) {
   const { t } = useTranslation(['rooms', 'errors']);

@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+
+import express from 'express';
+import { initializeApp } from 'firebase-admin/app';
+
+import { registerCleanup } from './cleanup';
+import { emulator } from './testPhone';
+import { DEV_PROJECT_ID, EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig';
+import { createFunctions } from '../../functions/src/createFunctions';
+
+// The Functions SDK verifies ID tokens with the default app.
+initializeApp({ projectId: DEV_PROJECT_ID });
+
+/**
+ * Serves the real callables from this process with a running clock that starts at `initialTime`,
+ * which the Functions emulator cannot do. Pass `ports` to `createTestPhone`. The result is also a
+ * `ServerContext`, so fixtures accept it.
+ */
+export async function startClockedServer(initialTime) {
+  const offsetMs = initialTime - Date.now();
+  const context = { ...emulator, getTime: () => Date.now() + offsetMs };
+  const functions = createFunctions(context);
+  const droppedResponseNames = new Set();
+  const invocations = [];
+
+  function handleRequest(request, response) {
+    const { name } = request.params;
+    if (droppedResponseNames.delete(name)) response.send = () => response.destroy().emit('finish');
+    invocations.push(functions[name](request, response));
+  }
+
+  const httpServer = express()
+    .post('/:projectId/:region/:name', express.json(), handleRequest)
+    .listen(0, LOOPBACK_HOST);
+  await once(httpServer, 'listening');
+  registerCleanup(async () => {
+    httpServer.close();
+    await Promise.all(invocations);
+  });
+
+  return {
+    ...context,
+    ports: { ...EMULATOR_PORTS, functions: httpServer.address().port },
+
+    /** The next call of `name` takes effect, but its caller sees a broken connection. */
+    dropNextResponse: (name) => droppedResponseNames.add(name),
+
+    /** Moves the clocks of the server, the phones and the simulated locks together. */
+    advanceTimeTo(time) {
+      const durationMs = time - context.getTime();
+      const getPreviousTime = Date.now;
+      Date.now = () => getPreviousTime() + durationMs;
+      registerCleanup(() => (Date.now = getPreviousTime));
+    },
+  };
+}
