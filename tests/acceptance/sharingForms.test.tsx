@@ -1,0 +1,122 @@
+import { DAY_MS, formatPhone, HOUR_MS } from '@soleira/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { insertBooking } from '../../dev/fixtures/bookings';
+import { insertDoor, insertGrant, insertMember, insertRoom } from '../../dev/fixtures/documents';
+import { pickDateTime } from '../support/dateTimePicker';
+import { createGuestScenario, openAccessList, openShareForm } from '../support/guestScenario';
+import { emulator, enterText, press, waitForDocuments } from '../support/testPhone';
+
+const TUESDAY_NIGHT = { weekdays: [2], startMinute: 22 * 60, endMinute: 2 * 60 };
+
+async function enterTuesdayNightSchedule() {
+  const toggle = await screen.findByRole('switch', { name: 'Weekly schedule' });
+  await act(async () => fireEvent(toggle, 'valueChange', true));
+  for (const weekday of ['Mon', 'Wed', 'Thu', 'Fri']) await press(weekday, 'checkbox');
+  await pickDateTime('From, 09:00', Date.UTC(2020, 0, 1, 22));
+  await pickDateTime('Until, 18:00', Date.UTC(2020, 0, 1, 2));
+}
+
+async function startShareForm({ grantFields = {}, phoneState = {} } = {}) {
+  const scenario = await createGuestScenario(grantFields);
+  await scenario.createPhone(phoneState).startAppAs(scenario.member);
+  await openShareForm();
+  return scenario;
+}
+
+describe('Share key', () => {
+  it('sends a period with an overnight schedule', async () => {
+    const { guest, shareQuery } = await startShareForm();
+    const endsAt = Date.now() + 30 * DAY_MS;
+    await enterText('Guest’s mobile number', guest.phone);
+    await press('Period', 'radio');
+    await pickDateTime(/^Ends, Tomorrow/, endsAt);
+    await enterTuesdayNightSchedule();
+
+    await press('Send invitation');
+
+    expect(await screen.findByText(/^Period · Tue, 22:00 – 02:00/)).toBeVisible();
+    expect(await waitForDocuments(shareQuery)).toMatchObject([{ endsAt, schedule: TUESDAY_NIGHT }]);
+  });
+
+  it('refuses an end in the past', async () => {
+    await startShareForm();
+    await press('Period', 'radio');
+
+    await pickDateTime(/^Ends, Tomorrow/, Date.now() - HOUR_MS);
+
+    expect(screen.getByText(/^Choose an end that is in the future/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Send invitation' })).toBeDisabled();
+  });
+
+  it('says why a key with an end cannot give a permanent one', async () => {
+    await startShareForm({ grantFields: { type: 'period', endsAt: Date.now() + DAY_MS } });
+
+    expect(await screen.findByRole('radio', { name: 'Permanent' })).toBeDisabled();
+    expect(screen.getByText(/Your own key has an end date/)).toBeVisible();
+  });
+
+  it("takes a contact's only mobile number, however often it is saved", async () => {
+    const contactPhones = ['(11) 3333-4444', '(31) 8765-4321', '+55 31 98765 4321'];
+    await startShareForm({ phoneState: { contactPhones } });
+
+    await press('Choose from contacts');
+
+    expect(await screen.findByText('We’ll text +55 31 98765-4321')).toBeVisible();
+  });
+
+  it('offers typing the number when Contacts is denied', async () => {
+    await startShareForm({ phoneState: { permissions: { contacts: 'denied' } } });
+
+    await press('Choose from contacts');
+
+    expect(await screen.findByText(/^Allow Contacts .* or type the number/)).toBeVisible();
+  });
+});
+
+describe("a member's door", () => {
+  it('takes a weekly schedule from a manager', async () => {
+    const { space, door, createPhone } = await createGuestScenario();
+    const manager = await insertMember(emulator, space, { role: 'manager', displayName: 'Rita' });
+    await insertGrant(emulator, manager, door);
+    await createPhone().startAppAs(manager);
+    await openAccessList();
+    await press('Give a member access');
+    await press(/Ana Souza/);
+    await press('Set hours for Main entrance');
+    await enterTuesdayNightSchedule();
+
+    await press('Save');
+
+    expect(await screen.findByText('Tue, 22:00 – 02:00')).toBeVisible();
+  });
+});
+
+describe('meeting guests', () => {
+  it('get the room and the entrance with one invitation, up to the capacity', async () => {
+    const { space, member, guest, shareQuery, createPhone } = await createGuestScenario();
+    const room = await insertRoom(emulator, space, { capacity: 2 });
+    await insertDoor(emulator, space, { name: 'Ipê door', roomId: room.id });
+    const startsAt = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + DAY_MS;
+    await insertBooking(emulator, member, room, { startsAt, endsAt: startsAt + HOUR_MS });
+    const memberPhone = createPhone();
+    await memberPhone.startAppAs(member);
+    await press('Bookings', 'tab');
+    await press(/^Ipê Room/);
+    await press(/^Guests/);
+
+    await enterText('Guest’s mobile number', guest.phone);
+    await press('Send invitation');
+
+    await screen.findByText('Invitation sent');
+    expect(await screen.findByText(/^The room is full/)).toBeVisible();
+    expect(screen.getByText(formatPhone(guest.phone))).toBeVisible();
+    memberPhone.stopApp();
+    await createPhone().startAppAs(guest);
+    await press(/^Inbox/, 'tab');
+    expect(await screen.findByText(/Opens Ipê door, Main entrance/)).toBeVisible();
+    await press('Accept');
+    await screen.findByText('Added to your keys');
+    expect(await waitForDocuments(shareQuery.where('status', '==', 'active'))).toHaveLength(2);
+  });
+});
