@@ -33,6 +33,13 @@ export function LockHealth({ lock, timezone }: { lock: NamedLock; timezone: stri
       {getLockStatus(lock, now) === 'offline' && (
         <Banner tone="warning" icon="wifi-outline" message={t('health.offline')} />
       )}
+      {lock.wifiSsid !== null && lock.lastPolledAt === null && (
+        <Banner
+          tone="warning"
+          icon="wifi-outline"
+          message={t('health.noInternet', { ssid: lock.wifiSsid })}
+        />
+      )}
       {missingReceiptCount > 0 && (
         <Banner tone="navy" message={t('health.missingReceipts', { count: missingReceiptCount })} />
       )}

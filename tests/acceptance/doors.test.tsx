@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { insertDoor, insertGrant } from '../../dev/fixtures/documents';
+import { createManagedSite } from '../support/lockScreens';
+import { emulator, enterText, press } from '../support/testPhone';
+
+async function setSwitch(label, value) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent(control, 'valueChange', value));
+}
+
+async function openNewDoorForm(options) {
+  const site = await createManagedSite(options);
+  await site.openManagerScreen(/^Doors/);
+  await press('Add door');
+  return site;
+}
+
+async function openExistingDoor() {
+  const site = await createManagedSite();
+  const door = await insertDoor(emulator, site.space, { name: 'Garden gate' });
+  await insertGrant(emulator, site.manager, door);
+  await site.openManagerScreen(/^Doors/);
+  await press(/^Garden gate/);
+  return { ...site, door };
+}
+
+async function saveDoor() {
+  await press('Save');
+  await screen.findByText('Door saved');
+}
+
+describe('doors', () => {
+  it('creates an entrance that guests can open over the internet by default', async () => {
+    const { listDocuments } = await openNewDoorForm();
+
+    await enterText('Door name', ' Garden gate ');
+    await setSwitch('Entrance', true);
+    await saveDoor();
+
+    expect(await listDocuments('doors')).toMatchObject([
+      {
+        name: 'Garden gate',
+        isEntrance: true,
+        allowsSharing: true,
+        allowsGuestInternetOpening: true,
+      },
+    ]);
+  });
+
+  it("saves an edit without undoing another manager's", async () => {
+    const { door, listDocuments } = await openExistingDoor();
+    await setSwitch('Guests can open it over the internet', false);
+    await emulator.collections.doors.doc(door.id).update({ allowsSharing: false });
+
+    await saveDoor();
+
+    expect(await listDocuments('doors')).toMatchObject([
+      { allowsSharing: false, allowsGuestInternetOpening: false },
+    ]);
+  });
+
+  it('revokes the keys of an archived door', async () => {
+    const { listDocuments } = await openExistingDoor();
+
+    await press('Archive door');
+    await screen.findByText('Archive Garden gate?');
+    await press('Archive door');
+
+    expect(await screen.findByText('No doors yet')).toBeVisible();
+    expect(await listDocuments('grants')).toMatchObject([{ status: 'revoked' }]);
+  });
+
+  it('speaks of residents and offers no room in a home', async () => {
+    await openNewDoorForm({ kind: 'residential' });
+
+    expect(await screen.findByText('Residents can share it')).toBeVisible();
+    expect(screen.queryByText('Room')).toBeNull();
+  });
+});
