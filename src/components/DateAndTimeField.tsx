@@ -8,6 +8,8 @@ interface DateAndTimeFieldProps {
   /** Epoch milliseconds. */
   value: number;
   timezone: string;
+  minValue?: number;
+  maxValue?: number;
   minuteInterval?: 30;
   errorMessage?: string;
   onChange: (value: number) => void;

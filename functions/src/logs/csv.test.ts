@@ -3,17 +3,17 @@ import { formatCsvRows, formatCsvTime } from './csv';
 describe('formatCsvRows', () => {
   it.each(['=1+1', '+55', '-1', '@SUM(A1)', '\t=1+1', '=1+1\nsecond line', '007', '1/2', '1E5'])(
     'marks %j as text',
-    async (text) => {
-      expect(await formatCsvRows([[text]])).toBe(`"'${text}"\r\n`);
+    (text) => {
+      expect(formatCsvRows([[text]])).toBe(`"'${text}"\r\n`);
     }
   );
 
-  it.each(['Ana-Maria', 'Sala 1/2', '101', -90])('writes %j unchanged', async (cell) => {
-    expect(await formatCsvRows([[cell]])).toBe(`${cell}\r\n`);
+  it.each(['Ana-Maria', 'Sala 1/2', '101', -90])('writes %j unchanged', (cell) => {
+    expect(formatCsvRows([[cell]])).toBe(`${cell}\r\n`);
   });
 
-  it('returns no text for no rows', async () => {
-    expect(await formatCsvRows([])).toBe('');
+  it('returns no text for no rows', () => {
+    expect(formatCsvRows([])).toBe('');
   });
 });
 

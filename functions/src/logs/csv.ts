@@ -1,5 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { formatPhone, MINUTE_MS } from '@soleira/domain';
+import Papa from 'papaparse';
 
 /** A `number` is written as it is; a `string` is escaped if a spreadsheet would evaluate it. */
 export type CsvCell = string | number | null;
@@ -13,10 +14,8 @@ const NEWLINE = '\r\n';
 const EVALUATED_TEXT_PATTERN = /^\s*[=+\-@]|^0\d+$|^\d+[-/.,:eE]\d+$/;
 
 /** Every row ends with a newline, so results can be concatenated. */
-export async function formatCsvRows(rows: CsvCell[][]): Promise<string> {
+export function formatCsvRows(rows: CsvCell[][]): string {
   if (rows.length === 0) return '';
-  // Imported on demand, because every function loads this bundle at its cold start.
-  const { default: Papa } = await import('papaparse');
   const csv = Papa.unparse(rows, {
     delimiter: DELIMITER,
     newline: NEWLINE,

@@ -75,9 +75,7 @@ export async function exportPage<
   ]);
   const lastOfFullPage = documents[EXPORT_PAGE_SIZE - 1];
   return {
-    csv: cursor
-      ? await formatCsvRows(rows)
-      : BYTE_ORDER_MARK + (await formatCsvRows([headerRow, ...rows])),
+    csv: cursor ? formatCsvRows(rows) : BYTE_ORDER_MARK + formatCsvRows([headerRow, ...rows]),
     rowCount: rows.length,
     totalRowCount,
     nextCursor: lastOfFullPage ? { time: lastOfFullPage[timeField], id: lastOfFullPage.id } : null,

@@ -1,0 +1,30 @@
+import { createRoomScenarioAt } from './roomScenario';
+import { press } from './testPhone';
+import { insertMember } from '../../dev/fixtures/documents';
+
+/** The room scenario on Tuesday 2 March 2027 at 09:00, with the manager Marina Costa. */
+export async function createManagerScenario(options = {}) {
+  const scenario = await createRoomScenarioAt('2027-03-02T09:00', options);
+  const { server, space } = scenario;
+  const manager = await insertMember(server, space, {
+    displayName: 'Marina Costa',
+    role: 'manager',
+  });
+
+  /** Starts the manager's phone, opens the manager area and presses each of `buttonNames`. */
+  async function openManagerArea(...buttonNames) {
+    const phone = await scenario.startPhone({ user: manager });
+    await press('Settings', 'tab');
+    for (const name of [/Manager area/, ...buttonNames]) await press(name);
+    return phone;
+  }
+
+  async function listDocuments(collectionName) {
+    const { docs } = await server.collections[collectionName]
+      .where('spaceId', '==', space.id)
+      .get();
+    return docs.map((document) => document.data());
+  }
+
+  return { ...scenario, manager, openManagerArea, listDocuments };
+}
