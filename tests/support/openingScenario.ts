@@ -1,9 +1,10 @@
+import { deriveBleId } from '@soleira/lock-protocol/phone';
+
 import { buildTestGrant } from './builders';
 import { registerCleanup } from './cleanup';
-import { createHeadlessPhone } from './headlessPhone';
 import { createPairedSimulator, START_TIME } from './pairedSimulator';
+import { createHeadlessPhone } from '../../dev/fakes/createHeadlessPhone';
 import { createLocalLockSite } from '../../dev/lockSite/createLocalLockSite';
-import { deriveBleId } from '@soleira/lock-protocol/phone';
 
 /** A headless phone that has synced one key, next to its lock. Uses fake timers and mock callables. */
 export async function createOpeningScenario({
@@ -46,6 +47,7 @@ export async function createOpeningScenario({
   const lockSite = createLocalLockSite([siteLock]);
   const callFunction = (name, request) => callables[name](request);
   const phone = createHeadlessPhone({ lockSite, callFunction, ...phoneState });
+  registerCleanup(phone.terminateApp);
 
   async function startApp(userId = grant.userId) {
     const startedApp = await phone.startApp(userId);

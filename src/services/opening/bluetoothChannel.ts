@@ -9,9 +9,9 @@ import {
   type LockTransport,
 } from '@soleira/lock-protocol/phone';
 
+import { logAttempt, type AttemptContext } from './attemptContext';
 import { connectWithRetry } from './connectWithRetry';
 import { maintainLock, tryCorrectClock } from './lockMaintenance';
-import { logAttempt, type AttemptContext } from './attemptContext';
 import type { Attempt, OpeningFailure, OpeningOutcome } from './outcome';
 import { runWithAbortTimeout } from './runWithAbortTimeout';
 

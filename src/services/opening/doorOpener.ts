@@ -7,10 +7,10 @@ import {
   type OpenToken,
 } from '@soleira/domain';
 
+import { logAttempt, type AttemptContext } from './attemptContext';
 import { createBluetoothChannel } from './bluetoothChannel';
 import { confirmOpening } from './confirmOpening';
 import { openOverInternet, supportsInternetOpening } from './internetChannel';
-import { logAttempt, type AttemptContext } from './attemptContext';
 import type { Attempt, OpeningFailure, OpeningOutcome } from './outcome';
 import { getStoredDenialReason, resolveKey } from './resolveKey';
 import { applyGrantEndings } from '../../stores/keyStore';

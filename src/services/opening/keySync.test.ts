@@ -70,7 +70,7 @@ describe('upload queue', () => {
     scenario.simulator.faults.dropsAcknowledgement = dropsAcknowledgement;
     scenario.phone.setState({ isAirplaneMode: true });
     for (let index = 0; index < openingCount; index += 1) await scenario.openDoor();
-    scenario.app.terminateApp();
+    scenario.phone.terminateApp();
     scenario.phone.setState({ isAirplaneMode: false });
     return scenario;
   }

@@ -6,10 +6,10 @@ import {
 } from '@soleira/domain';
 import { limit, onSnapshot, orderBy, query, where, type Firestore } from 'firebase/firestore';
 
+import { RECENT_OPENING_COUNT } from './recentOpenings';
 import { logError } from '../../utils/logError';
 import { getCollection } from '../backend/collections';
 import type { ListQuery } from '../backend/liveSources';
-import { RECENT_OPENING_COUNT } from './recentOpenings';
 
 /** An archived door keeps its LockState. */
 const MAX_LOCK_STATE_COUNT = 5 * MAX_DOORS_PER_SPACE;

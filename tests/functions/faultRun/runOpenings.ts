@@ -3,8 +3,9 @@ import { isGrantLive, MINUTE_MS } from '@soleira/domain';
 import { createFaultyNetwork } from './faultyNetwork';
 import { createFaultyTransport } from './faultyTransport';
 import { insertSimulatedSpace } from './simulatedSpace';
+import { createHeadlessPhone } from '../../../dev/fakes/createHeadlessPhone';
 import { createLocalLockSite } from '../../../dev/lockSite/createLocalLockSite';
-import { createHeadlessPhone } from '../../support/headlessPhone';
+import { registerCleanup } from '../../support/cleanup';
 import { createTestServer } from '../../support/testServer';
 
 const FAULTLESS_PLAN = { elapsedMs: MINUTE_MS, mtu: 185, isOnline: true, phoneClockSkewMs: 0 };
@@ -26,6 +27,7 @@ export async function runOpenings(plans, countFault) {
   async function startDevice(holder) {
     const callFunction = (name, request) => network.callFunction(holder, name, request, opening);
     const phone = createHeadlessPhone({ lockSite, callFunction, isAirplaneMode: true });
+    registerCleanup(phone.terminateApp);
     return { holder, phone, app: await phone.startApp(holder.userId), cachedGrants: [] };
   }
 
@@ -60,7 +62,7 @@ export async function runOpenings(plans, countFault) {
     const device = devices[plan.phoneIndex];
     const { holder, phone, app } = device;
     const door = space.doors[plan.doorIndex];
-    opening = { plan, door, countFault, terminateApp: app.terminateApp };
+    opening = { plan, door, countFault, terminateApp: phone.terminateApp };
     await applyConditions(plan, device, door);
 
     const grant = device.cachedGrants[plan.doorIndex];
