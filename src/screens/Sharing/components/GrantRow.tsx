@@ -34,7 +34,7 @@ export function GrantRow({ grants, now, onRevoke, children }: GrantRowProps) {
         <View className="flex-row gap-3">
           <Avatar name={grant.holderName} />
           <View accessible className="flex-1">
-            <View className="flex-row flex-wrap items-center gap-x-2">
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pb-1">
               <Typography variant="bodyBold" className="shrink">
                 {name}
               </Typography>

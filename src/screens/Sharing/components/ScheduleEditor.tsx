@@ -2,49 +2,22 @@ import { formatMinuteOfDay, type WeeklySchedule } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { WeekdayPicker } from './WeekdayPicker';
 import { TimeOfDayInput } from '../../../components/TimeOfDayInput';
-import { Card, Chip, LabeledField, ToggleRow } from '../../../components/ui';
+import { Card, LabeledField, ToggleRow } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 
 const DEFAULT_SCHEDULE = { weekdays: [1, 2, 3, 4, 5], startMinute: 9 * 60, endMinute: 18 * 60 };
 const BOUNDS = ['startMinute', 'endMinute'] as const;
 
-interface ScheduleFieldProps {
+interface HoursFieldProps {
   value: WeeklySchedule;
   onChange: (value: WeeklySchedule) => void;
+  timezone: string;
 }
 
-function WeekdayField({ value, onChange }: ScheduleFieldProps) {
-  const { t } = useTranslation(['sharing', 'common']);
-
-  function toggleWeekday(weekday: number): void {
-    const weekdays = value.weekdays.includes(weekday)
-      ? value.weekdays.filter((selectedWeekday) => selectedWeekday !== weekday)
-      : [...value.weekdays, weekday].sort();
-    onChange({ ...value, weekdays });
-  }
-
-  return (
-    <LabeledField
-      label={t('schedule.days')}
-      errorMessage={value.weekdays.length === 0 ? t('schedule.noDays') : undefined}>
-      <View className="flex-row flex-wrap gap-2">
-        {t('common:time.weekdays', { returnObjects: true }).map((label, weekday) => (
-          <Chip
-            key={label}
-            className="min-w-[22%]"
-            label={label}
-            isSelected={value.weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </View>
-    </LabeledField>
-  );
-}
-
-function HoursField({ value, onChange, timezone }: ScheduleFieldProps & { timezone: string }) {
+function HoursField({ value, onChange, timezone }: HoursFieldProps) {
   const { t } = useTranslation('sharing');
   const label = useTimeFormatter(timezone).appendZoneLabel(t('schedule.hours'), useNow());
   const isOvernight = value.endMinute <= value.startMinute;
@@ -100,7 +73,12 @@ export function ScheduleEditor({
           />
         </Card>
       )}
-      {value && <WeekdayField value={value} onChange={onChange} />}
+      {value && (
+        <WeekdayPicker
+          weekdays={value.weekdays}
+          onChange={(weekdays) => onChange({ ...value, weekdays })}
+        />
+      )}
       {value && <HoursField value={value} onChange={onChange} timezone={timezone} />}
     </>
   );
