@@ -1,5 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { createEnumField, formatPhone, nameField, ROLES, type Door } from '@soleira/domain';
+import { createEnumField, nameField, ROLES, type Door } from '@soleira/domain';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { useForm } from 'react-hook-form';
 
 import {
@@ -10,7 +11,12 @@ import {
 import { useRuntime } from '../../context/RuntimeContext';
 import type { StackParams } from '../../navigation/types';
 import { createMembership } from '../../services/memberService';
-import { EMPTY_PHONE_ENTRY, getEntryPhone, phoneEntryField } from '../../utils/phoneEntry';
+import {
+  EMPTY_PHONE_ENTRY,
+  getEntryPhone,
+  phoneEntryField,
+  type PhoneEntry,
+} from '../../utils/phoneEntry';
 import { useAction } from '../useAction';
 
 const formSchema = enrollmentFormSchema.shape({
@@ -18,6 +24,12 @@ const formSchema = enrollmentFormSchema.shape({
   phoneEntry: phoneEntryField,
   role: createEnumField(ROLES),
 });
+
+function buildPhoneEntry(phone: string): PhoneEntry {
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  if (!phoneNumber?.country) return EMPTY_PHONE_ENTRY;
+  return { country: phoneNumber.country, text: phoneNumber.formatNational() };
+}
 
 export function useInviteForm(
   { spaceId, displayName = '', phone = '' }: StackParams['InviteMember'],
@@ -30,7 +42,7 @@ export function useInviteForm(
     defaultValues: {
       ...getDefaultEnrollment(doors),
       displayName,
-      phoneEntry: { ...EMPTY_PHONE_ENTRY, text: formatPhone(phone) },
+      phoneEntry: buildPhoneEntry(phone),
       role: 'member',
     },
   });

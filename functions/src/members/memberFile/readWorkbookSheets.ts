@@ -1,8 +1,7 @@
 import { DomainError } from '@soleira/domain';
-// This entry point unzips with fflate, so it sees the same entries as `assertWorkbookSize`.
 import readExcelFile from 'read-excel-file/universal';
 
-import { assertWorkbookSize } from './assertWorkbookSize';
+import { inflateWorkbook } from './inflateWorkbook';
 import { hasContent, type Sheet } from './sheet';
 
 export async function readWorkbookSheets(content: Uint8Array): Promise<Sheet[]> {
@@ -18,8 +17,7 @@ export async function readWorkbookSheets(content: Uint8Array): Promise<Sheet[]> 
 
 async function parseWorkbook(content: Uint8Array) {
   try {
-    assertWorkbookSize(content);
-    return await readExcelFile(content);
+    return await readExcelFile(inflateWorkbook(content));
   } catch (error) {
     if (error instanceof DomainError) throw error;
     throw new DomainError(

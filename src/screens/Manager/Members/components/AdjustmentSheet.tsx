@@ -20,6 +20,7 @@ export function AdjustmentSheet({
     <BottomSheet
       title={t('adjustment.title')}
       onClose={onClose}
+      isPending={submission.isPending}
       footer={
         <SubmitButton
           label={t(isDeduction ? 'adjustment.submitDeduction' : 'adjustment.submitAddition')}

@@ -19,6 +19,7 @@ export function AllowanceSheet({ membership, onClose }: AllowanceSheetProps) {
     <BottomSheet
       title={t('allowance.title')}
       onClose={onClose}
+      isPending={submission.isPending}
       footer={<SubmitButton label={t('common:save')} submission={submission} />}>
       <HoursInput
         control={control}

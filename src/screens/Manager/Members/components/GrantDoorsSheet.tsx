@@ -23,6 +23,7 @@ export function GrantDoorsSheet({ membership, doors, onClose }: GrantDoorsSheetP
     <BottomSheet
       title={t('doors.add')}
       onClose={onClose}
+      isPending={granting.isPending}
       footer={
         <SubmitButton
           label={t('doors.grant')}

@@ -38,7 +38,7 @@ export function MemberDetail({ membership }: { membership: Membership }) {
       headerAction={
         !isRemoved && (
           <IconButton
-            icon="pencil-outline"
+            icon="create-outline"
             label={t('name.edit')}
             onPress={() => setActiveSheet({ name: 'rename' })}
           />

@@ -18,6 +18,7 @@ export function RenameSheet({ membership, onClose }: RenameSheetProps) {
     <BottomSheet
       title={t('name.edit')}
       onClose={onClose}
+      isPending={submission.isPending}
       footer={<SubmitButton label={t('common:save')} submission={submission} />}>
       <FormTextInput
         control={control}

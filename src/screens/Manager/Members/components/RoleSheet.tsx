@@ -24,6 +24,7 @@ export function RoleSheet({ membership, onClose }: RoleSheetProps) {
     <BottomSheet
       title={t('role.title')}
       onClose={onClose}
+      isPending={update.isPending}
       footer={
         <SubmitButton
           label={t('common:save')}

@@ -1,5 +1,5 @@
 import { DomainError } from '@soleira/domain';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 const MAX_INFLATED_BYTES = 16 * 1024 * 1024;
 const MAX_CELL_COUNT = 1_000_000;
@@ -9,10 +9,11 @@ const ROW_OR_CELL_TAG_PATTERN = /<(?:\w+:)?(?:row|c)\s[^<>]*>/g;
 const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Za-z]*)([^"']*)/;
 
 /**
- * Refuses a small file that would exhaust memory: read-excel-file inflates every entry, and
+ * Returns the workbook uncompressed, and refuses a small file that would exhaust memory.
+ * read-excel-file starts a worker thread for each large compressed entry, has no size limit, and
  * allocates every cell between A1 and the last value of each sheet.
  */
-export function assertWorkbookSize(content: Uint8Array): void {
+export function inflateWorkbook(content: Uint8Array): Uint8Array {
   let inflatedByteCount = 0;
   // fflate never inflates an entry past its declared `originalSize`.
   const entries = unzipSync(content, {
@@ -28,6 +29,7 @@ export function assertWorkbookSize(content: Uint8Array): void {
     0
   );
   assertAtMost('cellCount', cellCount, MAX_CELL_COUNT);
+  return zipSync(entries, { level: 0 });
 }
 
 function countCells(xml: string): number {
