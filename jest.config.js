@@ -65,7 +65,10 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/gateways/'],
     },
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),
-    createNodeProject('functions', ['tests/functions/**/*.test.ts']),
+    {
+      ...createNodeProject('functions', ['tests/functions/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/tests/support/enforceIndexes.ts'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],

@@ -3,9 +3,7 @@ import { useState } from 'react';
 
 import { useIsOnline } from './useConnectivity';
 import { useLiveList, type LiveData } from './useLiveData';
-import type { ListQuery } from '../services/backend/liveSources';
-
-const FIRST_PAGE_SIZE = 30;
+import { FIRST_PAGE_SIZE, type ListQuery } from '../services/backend/liveSources';
 
 export interface PagedList<Item> extends LiveData<Item[]> {
   isLoadingMore: boolean;

@@ -10,6 +10,8 @@ import type { Schema } from 'yup';
 
 import type { LiveSource } from '../../stores/liveDataCache';
 
+export const FIRST_PAGE_SIZE = 30;
+
 /** Reports the change from a cached snapshot to the server's even when the documents are equal. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
