@@ -29,12 +29,13 @@ export function useCoworkingMemberships(): Membership[] {
   return useOwnMemberships().data?.filter(({ spaceKind }) => spaceKind === 'coworking') ?? [];
 }
 
-/** The space that the user last chose, if it is among `memberships`, or else the first one. */
+/** The space that the user last chose, if it is among `memberships`, or else the one joined first. */
 export function useSpaceSelection(memberships: Membership[]) {
   const { spaceSelection } = useAccount();
   const selection = useStore(spaceSelection);
+  const [oldest] = [...memberships].sort((first, second) => first.createdAt - second.createdAt);
   return {
-    membership: memberships.find(({ spaceId }) => spaceId === selection.spaceId) ?? memberships[0],
+    membership: memberships.find(({ spaceId }) => spaceId === selection.spaceId) ?? oldest,
     selectSpace: (spaceId: string) => spaceSelection.setState({ spaceId }),
   };
 }

@@ -18,6 +18,11 @@ import { openScopedStorage } from '../../src/stores/scopedStorage';
 // The Functions emulator starts a process on the first call of each function.
 configure({ asyncUtilTimeout: 30_000 });
 
+// Listeners, timers and the simulator update the app by themselves, outside any `act` call.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // The emulators close idle connections while Node's fetch may be reusing them.
 const nodeFetch = globalThis.fetch;
 globalThis.fetch = (url, options) =>

@@ -1,5 +1,6 @@
 import {
   assertRoomNotArchived,
+  calculateChargeMinutes,
   findBookingViolation,
   getWeeklyInterval,
   removeDuplicates,
@@ -55,9 +56,13 @@ export function createWeeklyBookings(
       if (violation) throw violation;
       return { id, roomId, spaceId: space.id, ...interval };
     });
-    // One member's simultaneous requests abort each other on the membership document. Without
-    // this check, the losers would do so again on every retry.
-    if (attemptCount > 1) await assertSlotsFree(context, intervals);
+    // One member's simultaneous requests abort each other on the membership document, and would do
+    // so on every retry. A taken slot also precedes a balance that its booking may have spent.
+    const chargeMinutes =
+      intervals.length * calculateChargeMinutes(membership, room, firstInterval);
+    if (attemptCount > 1 || chargeMinutes > membership.creditMinutes) {
+      await assertSlotsFree(context, intervals);
+    }
 
     const ledger = openCreditLedger(scope, membership);
     const [firstBooking, ...repeats] = intervals.map(

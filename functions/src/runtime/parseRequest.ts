@@ -6,6 +6,8 @@ import {
 } from '@soleira/domain';
 import { ValidationError } from 'yup';
 
+import { sanitizeJson } from './sanitizeJson';
+
 /** yup quotes a value of the wrong type in full, and that value may be megabytes long. */
 const MAX_MESSAGE_LENGTH = 300;
 
@@ -14,7 +16,7 @@ export function parseRequest<Name extends CallableName>(
   data: unknown
 ): CallableRequest<Name> {
   try {
-    return requestSchemas[name].validateSync(data ?? {}, { stripUnknown: true });
+    return requestSchemas[name].validateSync(sanitizeJson(data ?? {}), { stripUnknown: true });
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const field = error.path ?? '';

@@ -1,11 +1,7 @@
 import type { InferType, Schema } from 'yup';
 
-import { accountErrorCodes, accountRequestSchemas, type AccountResponses } from './accounts/api';
-import {
-  announcementErrorCodes,
-  announcementRequestSchemas,
-  type AnnouncementResponses,
-} from './announcements/api';
+import { accountRequestSchemas, type AccountResponses } from './accounts/api';
+import { announcementRequestSchemas, type AnnouncementResponses } from './announcements/api';
 import { bookingErrorCodes, bookingRequestSchemas, type BookingResponses } from './bookings/api';
 import { commonErrorCodes } from './common/errorCodes';
 import { creditErrorCodes, creditRequestSchemas, type CreditResponses } from './credits/api';
@@ -15,11 +11,7 @@ import { grantDenialErrorCodes } from './grants/validity';
 import { lockErrorCodes, lockRequestSchemas, type LockResponses } from './locks/api';
 import { logErrorCodes, logRequestSchemas, type LogResponses } from './logs/api';
 import { memberErrorCodes, memberRequestSchemas, type MemberResponses } from './members/api';
-import {
-  notificationErrorCodes,
-  notificationRequestSchemas,
-  type NotificationResponses,
-} from './notifications/api';
+import { notificationRequestSchemas, type NotificationResponses } from './notifications/api';
 import { openingErrorCodes, openingRequestSchemas, type OpeningResponses } from './openings/api';
 import { photoErrorCodes } from './photos/photo';
 import { roomErrorCodes, roomRequestSchemas, type RoomResponses } from './rooms/api';
@@ -73,8 +65,6 @@ export const errorCodes = {
   ...commonErrorCodes,
   ...grantDenialErrorCodes,
   ...photoErrorCodes,
-  ...accountErrorCodes,
-  ...announcementErrorCodes,
   ...bookingErrorCodes,
   ...creditErrorCodes,
   ...doorErrorCodes,
@@ -82,7 +72,6 @@ export const errorCodes = {
   ...lockErrorCodes,
   ...logErrorCodes,
   ...memberErrorCodes,
-  ...notificationErrorCodes,
   ...openingErrorCodes,
   ...roomErrorCodes,
   ...signInErrorCodes,

@@ -15,6 +15,15 @@ async function countWrites(server) {
   };
 }
 
+describe('a request that loses a slot', () => {
+  it('is refused for the slot when the balance is also too low', async () => {
+    const { bookRoom } = await createBookingScenario({ creditMinutes: 60 });
+    await bookRoom('10:00-11:00');
+
+    expect(await countOutcomes([bookRoom('10:00-11:00')])).toEqual({ slot_taken: 1 });
+  });
+});
+
 describe('simultaneous requests', () => {
   it('give one slot to exactly one of 100 members', async () => {
     const { server, space, bookRoom } = await createBookingScenario();

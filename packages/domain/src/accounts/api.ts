@@ -1,7 +1,6 @@
 import { object } from 'yup';
 
 import { dataExportCursorSchema, type DataExportPage, type DataExportRecord } from './dataExport';
-import type { ErrorCode } from '../common/DomainError';
 import { idField, type EmptyResponse } from '../common/fields';
 import { photoUploadSchema } from '../photos/photo';
 
@@ -22,5 +21,3 @@ export interface AccountResponses {
   signOutDevice: EmptyResponse;
   startDataExport: { profile: DataExportRecord; firstPages: DataExportPage[] };
 }
-
-export const accountErrorCodes = {} as const satisfies Record<string, ErrorCode>;

@@ -1,6 +1,5 @@
 import { object, string, type InferType } from 'yup';
 
-import type { ErrorCode } from '../common/DomainError';
 import { idField, nameField } from '../common/fields';
 
 /** At 3 UTF-8 bytes per unit, title and body still fit the 4 KB payload of APNs and FCM. */
@@ -22,5 +21,3 @@ export const announcementRequestSchemas = {
 export interface AnnouncementResponses {
   sendAnnouncement: { recipientCount: number };
 }
-
-export const announcementErrorCodes = {} as const satisfies Record<string, ErrorCode>;

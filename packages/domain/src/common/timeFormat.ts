@@ -27,10 +27,12 @@ export interface TimeFormatOptions {
 }
 
 export function formatTime(time: number, style: TimeStyle, options: TimeFormatOptions): string {
-  return format(time, TIME_PATTERNS[style][options.locale], {
+  const text = format(time, TIME_PATTERNS[style][options.locale], {
     locale: DATE_FNS_LOCALES[options.locale],
     in: tz(options.timezone),
   });
+  // date-fns omits the accent from the short form of "sábado".
+  return text.replace(/^sab\b/, 'sáb');
 }
 
 /** `14:00 – 15:30` */

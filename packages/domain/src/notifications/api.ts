@@ -1,7 +1,6 @@
 import { object, string } from 'yup';
 
 import { PUSH_PLATFORMS } from '../accounts/device';
-import type { ErrorCode } from '../common/DomainError';
 import { createEnumField, type EmptyResponse } from '../common/fields';
 
 /** Firestore indexes the first 1,500 bytes of a value, and devices are found by their token. */
@@ -19,5 +18,3 @@ export const notificationRequestSchemas = {
 export interface NotificationResponses {
   registerPushToken: EmptyResponse;
 }
-
-export const notificationErrorCodes = {} as const satisfies Record<string, ErrorCode>;

@@ -13,7 +13,7 @@ export const MAX_UPLOAD_ITEM_COUNT = 100;
 /** The lock stores it as 16 bytes, so it must be a UUID. */
 const attemptIdField = string()
   .required()
-  .lowercase()
+  .transform((value: unknown) => (typeof value === 'string' ? value.toLowerCase() : value))
   .matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 
 /** A phone's own account of an attempt. Over the internet, `attemptId` is the `requestId`. */

@@ -1,7 +1,5 @@
 import type { ErrorReason } from '@soleira/domain';
 
-import accounts from './accounts.json';
-import announcements from './announcements.json';
 import bookings from './bookings.json';
 import common from './common.json';
 import credits from './credits.json';
@@ -10,15 +8,12 @@ import grants from './grants.json';
 import locks from './locks.json';
 import logs from './logs.json';
 import members from './members.json';
-import notifications from './notifications.json';
 import openings from './openings.json';
 import rooms from './rooms.json';
 import signIn from './signIn.json';
 import spaces from './spaces.json';
 
 export const errors = {
-  ...accounts,
-  ...announcements,
   ...bookings,
   ...common,
   ...credits,
@@ -27,7 +22,6 @@ export const errors = {
   ...locks,
   ...logs,
   ...members,
-  ...notifications,
   ...openings,
   ...rooms,
   ...signIn,
