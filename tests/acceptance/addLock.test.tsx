@@ -99,6 +99,18 @@ describe('adding a lock', () => {
     await expectOneInstalledLock(site);
   });
 
+  it('keeps a typed serial after going back from the pairing step', async () => {
+    await openLocksBesideNewLock({ permissions: { camera: 'denied' } });
+    await press('Add lock');
+    await enterText('Serial number', 'SL1234567');
+    await press('Continue');
+    await screen.findByText('Pair the lock');
+
+    await press('Back');
+
+    expect(await screen.findByLabelText('Serial number')).toHaveDisplayValue('SL1234567');
+  });
+
   it('works over Wi-Fi alone, on a phone that reaches either the lock or the internet', async () => {
     const { phone, lockSite, simulator } = await openLocksBesideNewLock({ isBluetoothOn: false });
     const setOnAccessPoint = (isAirplaneMode) => phone.setState({ isAirplaneMode });

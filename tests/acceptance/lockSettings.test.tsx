@@ -56,6 +56,23 @@ describe('lock settings', () => {
     expect(simulator.getStatus().settings.standbyLight).toBe('off');
   });
 
+  it('disables the actions that need the server while offline', async () => {
+    const { phone } = await openLockSettings();
+    await selectPulse(1500);
+
+    await phone.setState({ isAirplaneMode: true });
+
+    for (const name of [
+      'Save',
+      'Test the lock',
+      /^Connect to Wi-Fi/,
+      /^Replace lock/,
+      'Remove lock',
+    ]) {
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  });
+
   it('names a jam during a test', async () => {
     const { simulator } = await openLockSettings();
     simulator.faults.isJammed = true;

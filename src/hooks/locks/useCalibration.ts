@@ -9,6 +9,7 @@ import { runTestActuation } from '../../services/lockSetup/calibration';
 import type { LockTarget } from '../../services/lockSetup/lockConnection';
 import type { LockSession } from '../../services/lockSetup/lockSession';
 import { logError } from '../../utils/logError';
+import { useIsOnline } from '../useConnectivity';
 
 export type Calibration = ReturnType<typeof useCalibration>;
 
@@ -19,6 +20,7 @@ export function useCalibration(
   storedSettings: LockSettings
 ) {
   const { t } = useTranslation('locks');
+  const isOnline = useIsOnline();
   const [testedSettings, setTestedSettings] = useState<LockSettings | null>(null);
   const form = useForm<LockSettings>({
     resolver: yupResolver(lockSettingsSchema),
@@ -45,6 +47,8 @@ export function useCalibration(
     isDirty: form.formState.isDirty,
     markSaved: () => form.reset(settings, { keepDirtyValues: false }),
     test,
+    /** Only getting the set-up token needs the server. */
+    canTest: isOnline || session.setupAccessByLockId.has(lock.id),
     /** The standby light has no effect on an actuation, so changing it keeps the result. */
     hasPassedTest: testedSettings?.pulseMs === pulseMs && testedSettings.direction === direction,
   };

@@ -14,7 +14,6 @@ import { useAction } from '../useAction';
 export function useSettingsSubmission(session: LockSession, lock: Lock, onSaved: () => void) {
   const { api, clock } = session.runtime;
   const [undeliveredUpdate, setUndeliveredUpdate] = useState<LockUpdate | null>(null);
-  const [activeDeliveryCount, setActiveDeliveryCount] = useState(0);
   const isLockUnreachable = undeliveredUpdate !== null;
   const isNearby = useLockScan(isLockUnreachable).locks.some(
     (detectedLock) => detectedLock.bleId === lock.bleId && detectedLock.isNearby
@@ -24,35 +23,32 @@ export function useSettingsSubmission(session: LockSession, lock: Lock, onSaved:
     return api.callFunction('updateLockSettings', { lockId: lock.id, ...settings });
   }
 
-  function startDelivery(update: LockUpdate): void {
-    setActiveDeliveryCount((count) => count + 1);
-    deliverLockUpdate(session, lock, update)
-      .then((isDelivered) => setUndeliveredUpdate(isDelivered ? null : update))
-      .catch(logError)
-      .finally(() => setActiveDeliveryCount((count) => count - 1));
+  async function deliverUpdate(update: LockUpdate): Promise<void> {
+    const isDelivered = await deliverLockUpdate(session, lock, update);
+    setUndeliveredUpdate(isDelivered ? null : update);
   }
-
-  const retryDelivery = useEffectEvent(() => undeliveredUpdate && startDelivery(undeliveredUpdate));
-  useEffect(() => {
-    if (isLockUnreachable && isNearby) retryDelivery();
-  }, [isLockUnreachable, isNearby]);
 
   const submission = useAction(async (settings: LockSettings) => {
     const update = await saveSettings(settings);
     setUndeliveredUpdate(null);
-    if (!isLockPolling(lock, clock.getTime())) startDelivery(update);
+    if (!isLockPolling(lock, clock.getTime())) deliverUpdate(update).catch(logError);
     onSaved();
   });
 
   // Saving the stored settings again changes nothing and returns them signed.
   const delivery = useAction(async () =>
-    startDelivery(undeliveredUpdate ?? (await saveSettings(getLockSettings(lock))))
+    deliverUpdate(undeliveredUpdate ?? (await saveSettings(getLockSettings(lock))))
   );
+
+  const retryDelivery = useEffectEvent(() => delivery.run());
+  useEffect(() => {
+    if (isLockUnreachable && isNearby) retryDelivery();
+  }, [isLockUnreachable, isNearby]);
 
   return {
     submission,
     /** Carries pending settings to the lock. It needs internet unless `isLockUnreachable`. */
-    delivery: { ...delivery, isPending: delivery.isPending || activeDeliveryCount > 0 },
+    delivery,
     isLockUnreachable,
   };
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@soleira/domain';
 
+import { insertMember } from '../../../dev/fixtures/documents';
 import { LockSimulator } from '../../../dev/lockSimulator';
 import { openOverBluetooth } from '../../support/lockConnection';
 import { createLockScenario } from '../../support/lockScenario';
@@ -76,6 +77,30 @@ describe('markOfflineLocks', () => {
         title: 'Lock offline: Main entrance',
       },
     ]);
+  });
+
+  it('tells every active manager and no suspended one', async () => {
+    const { server, space, manager } = await createSyncScenario();
+    const secondManager = await insertMember(server, space, { role: 'manager' });
+    await insertMember(server, space, { role: 'manager', status: 'suspended' });
+
+    server.advanceTime(5 * MINUTE_MS);
+    await server.runJob('markOfflineLocks');
+
+    const recipientIds = (await server.listDocuments('notifications')).map(({ userId }) => userId);
+    expect(recipientIds.sort()).toEqual([manager.userId, secondManager.userId].sort());
+  });
+
+  it('tells managers again when a lock that returned goes offline', async () => {
+    const { server, pollImmediately } = await createSyncScenario();
+    server.advanceTime(5 * MINUTE_MS);
+    await server.runJob('markOfflineLocks');
+    await pollImmediately();
+
+    server.advanceTime(5 * MINUTE_MS);
+    await server.runJob('markOfflineLocks');
+
+    expect(await server.listDocuments('notifications')).toHaveLength(2);
   });
 
   it('leaves a lock that polled within 5 min', async () => {

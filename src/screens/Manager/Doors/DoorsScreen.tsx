@@ -2,7 +2,7 @@ import type { Door } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { ListPage } from '../../../components/Page';
-import { Badge, Button, Card, ItemRow } from '../../../components/ui';
+import { Button, Card, ItemRow } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useDoors, useRooms } from '../../../hooks/useSpaceData';
@@ -16,10 +16,12 @@ export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
   const doors = useDoors(spaceId);
   const rooms = useRooms(spaceId);
 
-  function describeDoor({ isEntrance, roomId, allowsSharing }: Door): string {
+  function describeDoor({ name, lockId, isEntrance, roomId, allowsSharing }: Door): string {
+    const roomName = rooms.data?.find(({ id }) => id === roomId)?.name;
     return joinCaption(
+      lockId === null && t('list.noLock'),
       isEntrance && t('entrance'),
-      rooms.data?.find(({ id }) => id === roomId)?.name,
+      roomName === name ? t('form.room') : roomName,
       t(allowsSharing ? 'list.sharingOn' : 'list.sharingOff')
     );
   }
@@ -33,9 +35,9 @@ export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
         <Card>
           <ItemRow
             icon={door.roomId ? 'business-outline' : 'enter-outline'}
+            iconTone={door.lockId === null ? 'warning' : 'navy'}
             title={door.name}
             subtitle={describeDoor(door)}
-            trailing={door.lockId ? undefined : <Badge tone="warning" label={t('list.noLock')} />}
             onPress={() => navigation.navigate(ROUTES.DOOR_FORM, { spaceId, doorId: door.id })}
           />
         </Card>

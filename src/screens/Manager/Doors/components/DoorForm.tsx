@@ -27,16 +27,17 @@ export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
   const isOnline = useIsOnline();
   const isResidential = useIsResidential(spaceId);
   const [isConfirmingArchival, setIsConfirmingArchival] = useState(false);
-  const { control, isDirty, submission } = useDoorForm(spaceId, door, () =>
-    closeForm(t('form.saved'))
-  );
-  const archival = useDoorArchival(() => closeForm(t('archive.done')));
 
   function closeForm(message: string) {
     setIsConfirmingArchival(false);
     showToast(message);
     if (navigation.isFocused()) navigation.goBack();
   }
+
+  const { control, isDirty, submission } = useDoorForm(spaceId, door, () =>
+    closeForm(t('form.saved'))
+  );
+  const archival = useDoorArchival(() => closeForm(t('archive.done')));
 
   return (
     <Page
@@ -91,6 +92,7 @@ export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
             variant: 'danger',
             label: t('archive.action'),
             onPress: () => archival.run(door.id),
+            isDisabled: !isOnline,
             isPending: archival.isPending,
           }}
           errorMessage={archival.errorMessage}

@@ -22,7 +22,7 @@ interface CalibrationFieldsProps {
 
 export function CalibrationFields({ calibration, pendingSettings = [] }: CalibrationFieldsProps) {
   const { t } = useTranslation('locks');
-  const { control, test } = calibration;
+  const { control, test, canTest } = calibration;
   const { field: pulseField } = useController({ control, name: 'pulseMs' });
   const { field: directionField } = useController({ control, name: 'direction' });
   const { field: lightField } = useController({ control, name: 'standbyLight' });
@@ -72,6 +72,7 @@ export function CalibrationFields({ calibration, pendingSettings = [] }: Calibra
         icon="flash-outline"
         label={t('test.action')}
         onPress={test.run}
+        isDisabled={!canTest}
         isPending={test.isPending}
       />
     </>

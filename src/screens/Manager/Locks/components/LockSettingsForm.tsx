@@ -77,6 +77,7 @@ export function LockSettingsForm({ session, lock, timezone, removal }: LockSetti
           title={t(lock.wifiSsid === null ? 'wifi.title' : 'settings.changeWifi')}
           subtitle={lock.wifiSsid ?? t('settings.wifiBenefit')}
           onPress={() => navigation.navigate(ROUTES.LOCK_WIFI, { spaceId, lockId })}
+          isDisabled={!isOnline}
         />
         <ItemRow
           icon="list-outline"
