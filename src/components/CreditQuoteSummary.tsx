@@ -9,24 +9,28 @@ import type { CreditQuote } from '../utils/creditQuote';
 /** The cost beside the balance. Renders nothing for a member whose plan has no credits. */
 export function CreditQuoteSummary({ quote }: { quote: CreditQuote }) {
   const { t } = useTranslation('credits');
+  if (!quote.usesCredits) return null;
+
+  return (
+    <View className="flex-row gap-3">
+      <StatTile label={t('cost')} value={formatDuration(quote.chargeMinutes)} />
+      <StatTile label={t('yourBalance')} value={formatDuration(quote.balanceMinutes)} />
+    </View>
+  );
+}
+
+/** Renders nothing when the balance covers the cost. */
+export function CreditShortfall({ quote }: { quote: CreditQuote }) {
+  const { t } = useTranslation('credits');
   const getErrorMessage = useErrorMessage();
-  const { usesCredits, chargeMinutes, balanceMinutes, violation } = quote;
-  if (!usesCredits) return null;
+  if (!quote.violation) return null;
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <StatTile label={t('cost')} value={formatDuration(chargeMinutes)} />
-        <StatTile label={t('yourBalance')} value={formatDuration(balanceMinutes)} />
-      </View>
-      {violation && (
-        <>
-          <Banner tone="danger" message={getErrorMessage(violation)} />
-          <Typography variant="caption" color="secondary">
-            {t('shortfall', { duration: formatDuration(chargeMinutes - balanceMinutes) })}
-          </Typography>
-        </>
-      )}
+      <Banner tone="danger" message={getErrorMessage(quote.violation)} />
+      <Typography variant="caption" color="secondary">
+        {t('shortfall', { duration: formatDuration(quote.chargeMinutes - quote.balanceMinutes) })}
+      </Typography>
     </>
   );
 }

@@ -91,6 +91,28 @@ describe('My Bookings', () => {
     expect(await screen.findByText('Completed')).toBeVisible();
   });
 
+  it('loads older past bookings at the end of the list', async () => {
+    const { bookRoom, startPhone } = await createRoomScenarioAt('2027-03-02T09:00', {
+      roomFields: { creditsPerHour: 0 },
+    });
+    for (let day = 1; day <= 31; day += 1) {
+      await bookRoom(`2027-01-${String(day).padStart(2, '0')}`, '10:00', '10:30');
+    }
+    await startPhone();
+    await press('Bookings', 'tab');
+    await press('Past', 'radio');
+
+    fireEvent.scroll(await screen.findByText('Sunday, 31 January'), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 1000 },
+        contentSize: { width: 390, height: 1844 },
+        layoutMeasurement: { width: 390, height: 844 },
+      },
+    });
+
+    expect(await screen.findByText('Friday, 1 January')).toBeVisible();
+  });
+
   it('shares an .ics file with the times and the room name', async () => {
     const name = 'Sala Ipê, térreo; fundos';
     const { bookRoom, startPhone } = await createRoomScenarioAt('2027-03-01T09:00', {

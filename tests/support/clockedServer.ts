@@ -8,6 +8,12 @@ import { emulator } from './testPhone';
 import { DEV_PROJECT_ID, EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig';
 import { createFunctions } from '../../functions/src/createFunctions';
 
+// The Functions SDK logs a debug line for every request.
+jest.mock('firebase-functions/logger', () => ({
+  ...jest.requireActual('firebase-functions/logger'),
+  debug: () => undefined,
+}));
+
 // The Functions SDK verifies ID tokens with the default app.
 initializeApp({ projectId: DEV_PROJECT_ID });
 

@@ -2,7 +2,7 @@ import { addLocalDays, formatTime, HOUR_MS, setLocalMinute } from '@soleira/doma
 
 import { selectLocale } from '../../../src/config/i18n';
 import { insertBooking } from '../../fixtures/bookings';
-import { insertMembership, insertSpace } from '../../fixtures/documents';
+import { insertMembership, insertRoom, insertSpace } from '../../fixtures/documents';
 import type { Preview } from '../preview';
 
 const OFFICE_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
@@ -10,6 +10,20 @@ const OFFICE_HOURS = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
   startMinute: 9 * 60,
   endMinute: 19 * 60,
 }));
+
+const LONG_ROOM_FIELDS = {
+  name: 'Auditório Professora Maria Aparecida de Albuquerque, 2º andar (ala norte)',
+  capacity: 100,
+  resources: [
+    'Videoconferência com tradução simultânea',
+    'Projetor',
+    'Microfones',
+    'Palco',
+    'Café',
+    'Ar-condicionado',
+    'Lousa',
+  ],
+};
 
 export async function runScenario(preview: Preview) {
   const { i18n, context, seed, tap, waitForText, captureScreen } = preview;
@@ -30,9 +44,14 @@ export async function runScenario(preview: Preview) {
     for (const label of labels) await tap(label);
   }
 
+  async function switchSpace(name: string) {
+    await tap(t('common:switchSpace'));
+    await preview.page.getByRole('radio', { name }).click();
+  }
+
   await preview.signIn(member);
   await tap(t('common:tabs.rooms'));
-  await waitForText('Projector');
+  await preview.page.waitForResponse(/getPhoto/);
   await captureScreen('list');
   await tap(t('filters.people'));
   await captureScreen('filter-people');
@@ -74,12 +93,25 @@ export async function runScenario(preview: Preview) {
 
   const otherSpace = await insertSpace(context, { name: 'Vila Madalena Hub' });
   await insertMembership(context, otherSpace, member);
-  await tapEach(t('common:tabs.rooms'), t('common:switchSpace'), otherSpace.name);
+  await preview.findElement(t('confirm.booked', { count: 1 })).waitFor({ state: 'hidden' });
+  await tap(t('common:tabs.rooms'));
+  await switchSpace(otherSpace.name);
   await waitForText(t('empty.title'));
   await captureScreen('empty');
-  await tapEach(t('common:switchSpace'), seed.spaces.coworking.name);
+  await insertRoom(context, otherSpace, LONG_ROOM_FIELDS);
+  await waitForText(LONG_ROOM_FIELDS.name);
+  await captureScreen('long-name');
+  await tap(LONG_ROOM_FIELDS.name);
+  await captureScreen('long-name-detail');
+  await tapEach(tomorrowLabel, '09:00', t('common:continue'));
+  await captureScreen('confirm-without-credits');
+  await tapEach(t('common:close'), t('common:back'));
+  await switchSpace(seed.spaces.coworking.name);
   await preview.setPhoneState({ isAirplaneMode: true });
   await captureScreen('offline');
+  await tapEach(ipe.name, formatTime(getDay(3), 'longDate', { locale, timezone }));
+  await captureScreen('offline-detail');
+  await tap(t('common:back'));
   await preview.setPhoneState({ isAirplaneMode: false });
   await context.collections.memberships.doc(member.membership.id).update({ status: 'suspended' });
   await waitForText(t('suspended.title'));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
 import { WeeklyPreviewPage } from './components/WeeklyPreviewPage';
 import { Page } from '../../components/Page';
-import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
 import { useBookableRoom } from '../../hooks/rooms/useBookableRoom';
 import type { ScreenProps } from '../../navigation/types';
 

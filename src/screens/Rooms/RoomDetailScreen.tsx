@@ -1,6 +1,6 @@
 import { SlotPickerPage } from './components/SlotPickerPage';
-import { Page } from '../../components/Page';
 import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
+import { Page } from '../../components/Page';
 import { useBookableRoom } from '../../hooks/rooms/useBookableRoom';
 import type { ScreenProps } from '../../navigation/types';
 

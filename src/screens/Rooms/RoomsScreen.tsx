@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BalanceButton } from './components/BalanceButton';
 import { RoomListPage } from './components/RoomListPage';
+import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
 import { Page } from '../../components/Page';
 import { SpaceSwitcher } from '../../components/SpaceSwitcher';
-import { UnbookableRoomStatus } from './components/UnbookableRoomStatus';
 import { useCoworkingMemberships, useSpaceSelection } from '../../hooks/useOwnAccess';
 
 export function RoomsScreen() {

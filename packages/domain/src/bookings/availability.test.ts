@@ -66,6 +66,19 @@ describe('listBookingDays', () => {
     expect(days).toHaveLength(61);
     expect(days[0].startsAt).toBe(parseTuesdayClock('00:00'));
   });
+
+  // Santiago changes its clocks at midnight.
+  it.each([
+    ['Europe/Lisbon', '2027-03-01'],
+    ['Europe/Lisbon', '2027-10-01'],
+    ['America/Santiago', '2027-03-15'],
+    ['America/Santiago', '2027-08-15'],
+  ])('follows the daylight-saving change in %s after %s', (timezone, date) => {
+    const days = listBookingDays(Date.parse(date), timezone);
+
+    expect(days).toEqual(days.map(({ startsAt }) => getLocalDay(startsAt, timezone)));
+    expect(days.filter(({ startsAt, endsAt }) => endsAt - startsAt !== DAY_MS)).toHaveLength(1);
+  });
 });
 
 describe('getRoomAvailability with hours on Tuesday 09:00-11:00', () => {

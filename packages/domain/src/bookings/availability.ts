@@ -1,12 +1,13 @@
 import { isWithinBookingHorizon } from './limits';
 import {
   getSlotStart,
+  isLocalMidnight,
   isSlotInBookableHours,
   listSlotStarts,
   SLOT_MS,
   type SpaceHours,
 } from './slots';
-import { getLocalDay, type TimeInterval } from '../common/time';
+import { DAY_MS, getLocalDay, type TimeInterval } from '../common/time';
 
 /** The `startsAt` of one room's `bookingSlots` documents. */
 export type TakenSlotStarts = ReadonlySet<number>;
@@ -23,13 +24,20 @@ export type RoomAvailability =
   | { status: 'free'; freeUntil: number | null }
   | { status: 'taken' | 'closed'; freeAt: number | null };
 
+/** Zone lookups are slow on the phone, so only a day that is not 24 h long uses `getLocalDay`. */
+function getNextDay(day: TimeInterval, timezone: string): TimeInterval {
+  const startsAt = day.endsAt;
+  const endsAt = startsAt + DAY_MS;
+  return isLocalMidnight(endsAt, timezone) ? { startsAt, endsAt } : getLocalDay(startsAt, timezone);
+}
+
 /** The local days on which a booking can start, from today on. */
 export function listBookingDays(now: number, timezone: string): TimeInterval[] {
   const days: TimeInterval[] = [];
   let day = getLocalDay(now, timezone);
   while (isWithinBookingHorizon(day.startsAt, now)) {
     days.push(day);
-    day = getLocalDay(day.endsAt, timezone);
+    day = getNextDay(day, timezone);
   }
   return days;
 }
@@ -62,7 +70,7 @@ export function hasTakenSlot(interval: TimeInterval, takenSlotStarts: TakenSlotS
 /** Today and tomorrow: the slots that `getRoomAvailability` needs. */
 export function getAvailabilityRange(now: number, timezone: string): TimeInterval {
   const today = getLocalDay(now, timezone);
-  return { startsAt: today.startsAt, endsAt: getLocalDay(today.endsAt, timezone).endsAt };
+  return { startsAt: today.startsAt, endsAt: getNextDay(today, timezone).endsAt };
 }
 
 export function getRoomAvailability(

@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 
-import { MINUTE_MS, type TimeInterval } from '../common/time';
+import { DAY_MS, MINUTE_MS, type TimeInterval } from '../common/time';
 import type { Space } from '../spaces/space';
 
 export const SLOT_MINUTES = 30;
@@ -34,6 +34,10 @@ export function isSlotInBookableHours(space: SpaceHours, slotStart: number): boo
       startMinute <= minuteOfDay &&
       minuteOfDay + SLOT_MINUTES <= endMinute
   );
+}
+
+export function isLocalMidnight(time: number, timezone: string): boolean {
+  return toWallClock(time, timezone).getTime() % DAY_MS === 0;
 }
 
 /** A Date whose UTC fields show the wall clock of `timezone` at `time`. */

@@ -1,9 +1,15 @@
-import { formatDuration, getDurationMinutes, type Booking } from '@soleira/domain';
+import {
+  formatClockRange,
+  formatDuration,
+  getDurationMinutes,
+  type Booking,
+} from '@soleira/domain';
 import { View } from 'react-native';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
 import { StoredPhoto } from '../../../components/StoredPhoto';
 import { Card, Typography } from '../../../components/ui';
+import { useLocale } from '../../../hooks/useLocale';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { joinCaption } from '../../../utils/text';
 
@@ -14,7 +20,14 @@ interface BookingSummaryCardProps {
 }
 
 export function BookingSummaryCard({ booking, now, photoUrl }: BookingSummaryCardProps) {
-  const { formatDay, formatClockRange } = useTimeFormatter(booking.timezone);
+  const { startsAt, timezone } = booking;
+  const locale = useLocale();
+  const { formatDay, appendZoneLabel } = useTimeFormatter(timezone);
+  const caption = joinCaption(
+    formatDay(startsAt, 'longDate'),
+    formatDuration(getDurationMinutes(booking))
+  );
+
   return (
     <Card>
       {photoUrl ? (
@@ -29,12 +42,11 @@ export function BookingSummaryCard({ booking, now, photoUrl }: BookingSummaryCar
         </View>
         <View>
           <Typography variant="caption" color="secondary">
-            {joinCaption(
-              formatDay(booking.startsAt, 'longDate'),
-              formatDuration(getDurationMinutes(booking))
-            )}
+            {appendZoneLabel(caption, startsAt)}
           </Typography>
-          <Typography variant="figure">{formatClockRange(booking)}</Typography>
+          <Typography variant="figure">
+            {formatClockRange(booking, { locale, timezone })}
+          </Typography>
         </View>
       </View>
     </Card>

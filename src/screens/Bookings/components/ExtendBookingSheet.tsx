@@ -1,7 +1,7 @@
 import { formatDuration, getDurationMinutes, type Booking } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
-import { CreditQuoteSummary } from '../../../components/CreditQuoteSummary';
+import { CreditQuoteSummary, CreditShortfall } from '../../../components/CreditQuoteSummary';
 import { LoadStatus } from '../../../components/LoadStatus';
 import {
   Banner,
@@ -63,6 +63,7 @@ export function ExtendBookingSheet({ booking, bookableRoom, onClose }: ExtendBoo
           </HorizontalScroller>
         </LabeledField>
         <CreditQuoteSummary quote={quote} />
+        <CreditShortfall quote={quote} />
         <Banner tone="danger" message={submission.errorMessage} />
         <Button
           label={t('submit', { time: formatTime(addedInterval.endsAt, 'clock') })}
@@ -75,7 +76,7 @@ export function ExtendBookingSheet({ booking, bookableRoom, onClose }: ExtendBoo
   }
 
   return (
-    <BottomSheet title={t('title')} onClose={onClose}>
+    <BottomSheet title={t('title')} isPending={submission.isPending} onClose={onClose}>
       {renderContent()}
     </BottomSheet>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BookingTerms } from './BookingTerms';
-import { CreditQuoteSummary } from '../../../components/CreditQuoteSummary';
+import { CreditQuoteSummary, CreditShortfall } from '../../../components/CreditQuoteSummary';
 import { Banner, BottomSheet, Button, ItemRow } from '../../../components/ui';
 import {
   useBookingConfirmation,
@@ -74,8 +74,8 @@ export function ConfirmBookingSheet({
   return (
     <BottomSheet
       title={t('confirm.title')}
-      // Closing during the request would hide its result.
-      onClose={submission.isPending ? () => undefined : onClose}
+      isPending={submission.isPending}
+      onClose={onClose}
       footer={renderActions()}>
       <View className="-mx-4 -my-3">
         <ItemRow icon="calendar-outline" title={room.name} subtitle={formatInterval(interval)} />
@@ -83,6 +83,7 @@ export function ConfirmBookingSheet({
       {!isBooked && !violation && (
         <>
           <CreditQuoteSummary quote={quote} />
+          <CreditShortfall quote={quote} />
           {!quote.violation && (
             <BookingTerms
               interval={interval}

@@ -1,6 +1,7 @@
 import { DAY_MS, formatMinuteOfDay, getLocalWeekday, type Space } from '@soleira/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SlotGrid } from './SlotGrid';
 import { LoadStatus } from '../../../components/LoadStatus';
@@ -16,7 +17,6 @@ import type { SlotPicker } from '../../../hooks/rooms/useSlotPicker';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { countEarlySlots } from '../../../utils/slotGrid';
 import { capitalizeText, joinCaption } from '../../../utils/text';
-import { View } from 'react-native';
 
 /** `08:00 – 18:00`; empty if the space's hours are unrestricted. */
 function formatBookableHours({ bookableHours, timezone }: Space, dayStart: number): string {

@@ -4,9 +4,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AvailabilityBadge } from './AvailabilityBadge';
-import { BadgeList } from './BadgeList';
 import { StoredPhoto } from '../../../components/StoredPhoto';
-import { Card, Touchable, Typography } from '../../../components/ui';
+import { Badge, Card, Touchable, Typography } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useRoomLabels } from '../../../hooks/rooms/useRoomLabels';
 import type { ListedRoom } from '../../../utils/roomFilters';
@@ -54,7 +53,13 @@ export const RoomCard = memo(function RoomCard({ room, membership, today }: Room
               {joinCaption(...labels)}
             </Typography>
           </View>
-          <BadgeList labels={truncateResources(room.resources)} tone="neutral" />
+          {room.resources.length > 0 && (
+            <View className="flex-row flex-wrap gap-1.5">
+              {truncateResources(room.resources).map((label, index) => (
+                <Badge key={index} label={label} />
+              ))}
+            </View>
+          )}
         </View>
       </Card>
     </Touchable>

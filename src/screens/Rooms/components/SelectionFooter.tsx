@@ -1,10 +1,15 @@
-import { formatDuration, getDurationMinutes, MAX_BOOKING_MINUTES } from '@soleira/domain';
+import {
+  formatClockRange,
+  formatDuration,
+  getDurationMinutes,
+  MAX_BOOKING_MINUTES,
+} from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner, Button, IconButton, Typography, useAnnouncement } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
+import { useLocale } from '../../../hooks/useLocale';
 import type { SlotSelection } from '../../../utils/slotSelection';
 
 interface SelectionFooterProps {
@@ -24,8 +29,9 @@ export function SelectionFooter({
 }: SelectionFooterProps) {
   const { t } = useTranslation(['rooms', 'common']);
   const isOnline = useIsOnline();
-  const { formatClockRange } = useTimeFormatter(timezone);
-  const clockRange = selection ? formatClockRange(selection) : undefined;
+  const locale = useLocale();
+  // The grid's title names the zone.
+  const clockRange = selection ? formatClockRange(selection, { locale, timezone }) : undefined;
   useAnnouncement(clockRange);
 
   return (

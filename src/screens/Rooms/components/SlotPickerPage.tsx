@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { TimeInterval } from '@soleira/domain';
 import { useState } from 'react';
 
-import { BadgeList } from './BadgeList';
 import { ConfirmBookingSheet } from './ConfirmBookingSheet';
 import { DaySchedule } from './DaySchedule';
 import { PhotoCarousel } from './PhotoCarousel';
 import { SelectionFooter } from './SelectionFooter';
 import { DayPicker } from '../../../components/DayPicker';
 import { Page } from '../../../components/Page';
+import { Badge, HorizontalScroller } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import type { BookableRoom } from '../../../hooks/rooms/useBookableRoom';
 import { useRoomLabels } from '../../../hooks/rooms/useRoomLabels';
@@ -60,7 +60,11 @@ export function SlotPickerPage({ bookableRoom }: { bookableRoom: BookableRoom })
           />
         }>
         <PhotoCarousel photoUrls={room.photoUrls} />
-        <BadgeList labels={[...labels, ...room.resources]} tone="plain" />
+        <HorizontalScroller>
+          {[...labels, ...room.resources].map((label, index) => (
+            <Badge key={index} label={label} tone="plain" />
+          ))}
+        </HorizontalScroller>
         <DayPicker
           days={picker.days}
           selectedDay={picker.day}

@@ -2,7 +2,7 @@ import { BOOKING_HORIZON_DAYS, type TimeInterval } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { OccurrenceRow } from './OccurrenceRow';
-import { CreditQuoteSummary } from '../../../components/CreditQuoteSummary';
+import { CreditQuoteSummary, CreditShortfall } from '../../../components/CreditQuoteSummary';
 import { LoadStatus } from '../../../components/LoadStatus';
 import { Page } from '../../../components/Page';
 import { Banner, Button, RowGroup, SectionTitle, Typography } from '../../../components/ui';
@@ -36,6 +36,7 @@ export function WeeklyPreviewPage({ bookableRoom, firstInterval }: WeeklyPreview
       subtitle={joinCaption(formatClockRange(firstInterval), room.name)}
       footer={
         <>
+          <CreditShortfall quote={quote} />
           <Banner tone="danger" message={submission.errorMessage} />
           <Button
             label={t('submit', { count: selectedCount })}
