@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { initializeApp } from 'firebase/app';
-import { _internalQueryToProtoQueryTarget, getFirestore } from 'firebase/firestore';
+import { getDocsFromCache, getFirestore, terminate } from 'firebase/firestore';
 
 import { buildManagerQueries, buildMemberQueries } from '../../dev/fixtures/sampleQueries';
 import { assertQueryIndexed } from '../support/queryIndexes';
@@ -9,8 +9,16 @@ import { createTestServer } from '../support/testServer';
 
 const LIST_QUERY_BUILDER_PATTERN = /(?<=export function )\w+(?=\([^)]*\): ListQuery<)/g;
 
+/** A serialized snapshot ends with its query. Reading the empty cache makes no request. */
+async function serializeQuery(query) {
+  const { bundle } = (await getDocsFromCache(query)).toJSON();
+  const { namedQuery } = JSON.parse(bundle.slice(bundle.indexOf('{"namedQuery"')));
+  return namedQuery.bundledQuery.structuredQuery;
+}
+
 describe("the app's list queries", () => {
   const firestore = getFirestore(initializeApp({ projectId: 'demo-indexes' }));
+  afterAll(() => terminate(firestore));
   const sample = {
     context: { getTime: Date.now },
     member: { userId: 'user' },
@@ -26,8 +34,8 @@ describe("the app's list queries", () => {
     .map((fileName) => readFileSync(`src/services/${fileName}`, 'utf8'))
     .flatMap((source) => source.match(LIST_QUERY_BUILDER_PATTERN) ?? []);
 
-  it.each(Object.entries(listQueries))('%s has an index', (_name, { query }) => {
-    const { structuredQuery } = _internalQueryToProtoQueryTarget(query);
+  it.each(Object.entries(listQueries))('%s has an index', async (_name, { query }) => {
+    const structuredQuery = await serializeQuery(query);
 
     expect(() => assertQueryIndexed(structuredQuery)).not.toThrow();
   });
