@@ -12,6 +12,7 @@ import type { LockSite } from '../lockSite/LockSite';
 interface HeadlessPhoneOptions extends Partial<FakePhone> {
   lockSite: LockSite;
   callFunction: OpeningDependencies['api']['callFunction'];
+  isFirestoreReachable?: boolean;
 }
 
 /** The promises of a terminated app still resolve in this process, so its writes are discarded. */
@@ -27,6 +28,7 @@ function restrictWrites(storage: StorageGateway, isRunning: () => boolean): Stor
 export function createHeadlessPhone({
   lockSite,
   callFunction,
+  isFirestoreReachable = true,
   ...initialState
 }: HeadlessPhoneOptions) {
   const state = createFakePhoneState();
@@ -40,7 +42,7 @@ export function createHeadlessPhone({
     appController = new AbortController();
     const { signal } = appController;
     const isRunning = () => !signal.aborted;
-    const isOnline = () => isRunning() && !state.getState().isAirplaneMode;
+    const canSendCalls = () => isRunning() && !state.getState().isAirplaneMode;
     const storageGateways = { ...gateways, storage: restrictWrites(gateways.storage, isRunning) };
     const deviceStorage = await openScopedStorage(storageGateways, 'device');
     const dependencies: OpeningDependencies = {
@@ -52,8 +54,8 @@ export function createHeadlessPhone({
       deviceSettings: createDeviceSettingsStore(deviceStorage),
       permissions: createPermissionStore(gateways),
       api: { callFunction },
-      canSendCalls: isOnline,
-      isOnline,
+      canSendCalls,
+      isOnline: () => canSendCalls() && isFirestoreReachable,
       watchConnectivity: state.subscribe,
     };
 

@@ -106,9 +106,12 @@ async function captureKeyStates({
   await waitForText('Garage');
   await captureScreen('list-location-denied');
   await tap('Kitchen');
+  await waitForText(t('history.empty'));
   await captureScreen('detail-scheduled');
   await tap(t('common:back'));
   await tap(t('search.label'));
+  await fillInput(t('search.label'), 'attic');
+  await captureScreen('search-empty');
   await fillInput(t('search.label'), 'dep');
   await captureScreen('search');
   await tap('Depot');

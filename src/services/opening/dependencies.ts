@@ -13,7 +13,7 @@ export interface OpeningDependencies extends Pick<
   accountStorage: ScopedStorage;
   api: Pick<Runtime['api'], 'callFunction'>;
   gateways: Pick<Gateways, 'biometrics' | 'bluetooth' | 'location' | 'system'>;
-  /** Ignores whether Firestore is reachable, which is stale when a background task wakes the app. */
+  /** Ignores Firestore's reachability, which lags after an outage and in a background task. */
   canSendCalls: () => boolean;
   /** True if a call can be expected to reach the server as `userId`. */
   isOnline: () => boolean;

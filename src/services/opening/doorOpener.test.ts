@@ -36,6 +36,20 @@ describe('channel choice', () => {
     expect(await openDoor()).toMatchObject({ status: 'opened', channel: 'internet' });
   });
 
+  it('tries the internet out of range although Firestore has not reconnected', async () => {
+    const options = { ...WIFI_LOCK, distance: 'out_of_range', isFirestoreReachable: false };
+    const { openDoor } = await createOpeningScenario(options);
+
+    expect(await openDoor()).toMatchObject({ status: 'opened', channel: 'internet' });
+  });
+
+  it('does not try the internet in airplane mode', async () => {
+    const { phone, openDoor } = await createOpeningScenario({ ...WIFI_LOCK, distance: 'far' });
+    phone.setState({ isAirplaneMode: true });
+
+    expect(await openDoor()).toMatchObject({ reason: 'out_of_range' });
+  });
+
   it('does not repeat an unacknowledged Bluetooth command over the internet', async () => {
     const { simulator, callables, openDoor } = await createOpeningScenario(WIFI_LOCK);
     simulator.faults.dropsAcknowledgement = true;

@@ -60,7 +60,9 @@ export function createDoorOpener(context: AttemptContext) {
   ): Promise<OpeningOutcome> {
     bluetoothChannel.releaseLock(lock.lockId);
     const transport = await context.scanner.findTransport(lock.bleId);
-    const hasInternetChannel = context.isOnline() && supportsInternetOpening(token, lock);
+    // A network that seems to hang is tried only when there is no Bluetooth time to lose.
+    const canTryInternet = transport ? context.isOnline() : context.canSendCalls();
+    const hasInternetChannel = canTryInternet && supportsInternetOpening(token, lock);
     const attempt = startAttempt(grant, token, lock);
 
     if (transport) {

@@ -27,11 +27,11 @@ function needsNewToken(token: OpenToken | undefined, grant: Grant, now: number):
   return getTokenTimeDenial(token, now) !== null && getGrantDenialReason(grant, now) === null;
 }
 
-async function tryRefreshTokens({ sync, isOnline }: AttemptContext): Promise<boolean> {
-  if (!isOnline()) return false;
+async function tryRefreshTokens({ sync, canSendCalls }: AttemptContext): Promise<boolean> {
+  if (!canSendCalls()) return false;
   const createError = () => new Error(`refreshTokens exceeded ${REFRESH_TIMEOUT_MS} ms`);
   return withTimeout(sync.refreshTokens(), REFRESH_TIMEOUT_MS, createError).then(
-    isOnline,
+    canSendCalls,
     () => false
   );
 }
