@@ -114,7 +114,7 @@ describe('the change log', () => {
     expect(
       await screen.findByText('Cancelled the booking of Ana Souza in “Ipê Room”')
     ).toBeVisible();
-    expect(screen.getByText(/^09:\d\d · Marina Costa$/)).toBeVisible();
+    expect(await screen.findByText(/^09:\d\d · Marina Costa$/)).toBeVisible();
     expect(screen.getByText('Reason: Water leak')).toBeVisible();
   });
 });

@@ -3,6 +3,8 @@ import { HOUR_MS } from '@soleira/domain';
 import { insertMembership, insertSpace } from '../../fixtures/documents';
 import type { Preview } from '../preview';
 
+const FIGURE_PATTERN = /^\d+$/;
+
 export async function runScenario(preview: Preview) {
   const { i18n, context, seed, tap, fillInput, waitForText, captureScreen } = preview;
   const t = i18n.getFixedT(null, [
@@ -26,7 +28,8 @@ export async function runScenario(preview: Preview) {
   async function switchSpace(name: string) {
     await tap(t('common:switchSpace'));
     await tap(name);
-    await waitForText(t('firstStep.announcements'));
+    await waitForText(FIGURE_PATTERN);
+    await preview.findElement('…').waitFor({ state: 'hidden' });
   }
 
   async function captureSubpage(rowTitle: string, expectedText: string, screenshotName: string) {
@@ -39,7 +42,7 @@ export async function runScenario(preview: Preview) {
   await preview.signIn(manager);
   await tap(t('common:tabs.settings'));
   await tap(t('settings:managerArea'));
-  await switchSpace(seed.spaces.coworking.name);
+  await waitForText(FIGURE_PATTERN);
   await captureScreen('home');
   await tap(t('rows.rules.coworking'));
   await waitForText(t('rules.hours'));

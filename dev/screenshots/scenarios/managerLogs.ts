@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getLocalDay, HOUR_MS, type AuditEntry } from '@soleira/domain';
+import { formatPhone, getLocalDay, HOUR_MS, type AuditEntry } from '@soleira/domain';
 
 import { insertAccessEvents } from '../../fixtures/accessEvents';
 import type { Preview } from '../preview';
@@ -54,8 +54,6 @@ export async function runScenario(preview: Preview) {
   await preview.signIn(manager);
   await tap(t('common:tabs.settings'));
   await tap(t('settings:managerArea'));
-  await tap(t('common:switchSpace'));
-  await tap(seed.spaces.coworking.name);
 
   await tap(t('access.title'));
   await waitForText(t('access.invitedBy', { name: member.displayName }));
@@ -74,6 +72,7 @@ export async function runScenario(preview: Preview) {
   await captureScreen('no-match');
   await tap(t('access.noMatch.action'));
   await tap(t('filters.person'));
+  await waitForText(formatPhone(member.phone));
   await captureScreen('person-filter');
   await tap(t('filters.everyone'));
   await preview.setPhoneState({ isAirplaneMode: true });

@@ -60,8 +60,9 @@ async function captureAgenda(preview: Preview, tomorrow: number) {
   await captureScreen('cancel');
   await tap(t('cancel.dismiss'));
 
-  await tap(seed.rooms.jatoba.name);
   await tap(t('block.title'));
+  await waitForText(t('block.roomHint'));
+  await tap(seed.rooms.jatoba.name);
   await fillInput(t('reason.optionalLabel'), 'Painting');
   await waitForText(t('affected.summary', { count: seed.people.otherMembers.length }));
   await captureScreen('block');
@@ -91,8 +92,6 @@ export async function runScenario(preview: Preview) {
   await preview.signIn(seed.people.manager);
   await tap(i18n.t('common:tabs.settings'));
   await tap(i18n.t('settings:managerArea'));
-  await tap(i18n.t('common:switchSpace'));
-  await tap(coworking.name);
   await captureRooms(preview);
   await captureAgenda(preview, tomorrow);
 }

@@ -19,7 +19,7 @@ import type { CallerContext } from '../runtime/context';
 import { runTransaction } from '../runtime/transaction';
 import { countDocuments, selectTimeRange } from '../spaces/spaceQueries';
 
-export const EXPORT_PAGE_SIZE = 2000;
+export const EXPORT_PAGE_SIZE = 1000;
 
 export type ExportColumn<Document> = [
   header: keyof ExportTexts['headers'],

@@ -46,14 +46,20 @@ export function useAccessLog(spaceId: string, filters: AccessLogFilters) {
   }, [events.data, filters.userId]);
   const people = usePeople(spaceId, userIds);
   const guestEvents = events.data?.filter(({ sharedBy }) => sharedBy !== null) ?? [];
+  const locksWithBacklog = (locks ?? [])
+    .filter(({ doorId }) => filters.doorId === null || doorId === filters.doorId)
+    .filter((lock) => countRecoverableReceipts(lock) > 0);
 
   return {
     entries,
     people,
     doors: sortByName(doors ?? []),
     guestIds: removeDuplicates(guestEvents.map(({ userId }) => userId)),
-    recoverableReceiptCount: (locks ?? [])
-      .filter(({ doorId }) => filters.doorId === null || doorId === filters.doorId)
-      .reduce((count, lock) => count + countRecoverableReceipts(lock), 0),
+    receiptBacklog: {
+      count: locksWithBacklog.reduce((count, lock) => count + countRecoverableReceipts(lock), 0),
+      doorNames: locksWithBacklog
+        .map(({ doorId }) => doors?.find(({ id }) => id === doorId)?.name)
+        .join(', '),
+    },
   };
 }

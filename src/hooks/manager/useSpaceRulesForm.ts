@@ -31,7 +31,7 @@ export function useSpaceRulesForm(space: Space, onSaved: () => void) {
   const form = useForm<SpaceRulesValues>({
     resolver: yupResolver(formSchema),
     // `space` may come from the cache; unedited fields follow the server's version when it arrives.
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
     values: {
       hasBookableHours: space.bookableHours !== null,
       openDays: space.bookableHours ?? DEFAULT_OPEN_DAYS,

@@ -23,10 +23,7 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
   const { formatDay } = useTimeFormatter(timezone);
   const [filters, setFilters] = useState({ ...NO_FILTERS, doorId, userId });
   const [selectedEntry, setSelectedEntry] = useState<AccessLogEntry | null>(null);
-  const { entries, people, doors, guestIds, recoverableReceiptCount } = useAccessLog(
-    spaceId,
-    filters
-  );
+  const { entries, people, doors, guestIds, receiptBacklog } = useAccessLog(spaceId, filters);
   const changeFilters = (changes: Partial<AccessLogFilters>) =>
     setFilters({ ...filters, ...changes });
 
@@ -67,11 +64,8 @@ export function AccessLogScreen({ route }: ScreenProps<'AccessLog'>) {
           </>
         }
         listHeader={
-          recoverableReceiptCount > 0 && (
-            <Banner
-              tone="warning"
-              message={t('access.gapBanner', { count: recoverableReceiptCount })}
-            />
+          receiptBacklog.count > 0 && (
+            <Banner tone="warning" message={t('access.gapBanner', receiptBacklog)} />
           )
         }
         list={entries}

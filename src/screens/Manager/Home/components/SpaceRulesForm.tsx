@@ -9,12 +9,10 @@ import { SubmitButton } from '../../../../components/SubmitButton';
 import { FormTextInput, showToast } from '../../../../components/ui';
 import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useSpaceRulesForm } from '../../../../hooks/manager/useSpaceRulesForm';
-import { useIsOnline } from '../../../../hooks/useConnectivity';
 
 export function SpaceRulesForm({ title, space }: { title: string; space: Space }) {
   const { t } = useTranslation(['manager', 'common', 'errors']);
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { caption } = useManagedSpace(space.id);
   const { control, isDirty, submission } = useSpaceRulesForm(space, () => {
     showToast(t('rules.saved'));
