@@ -1,13 +1,13 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 
+import { createEmulatorFirestore } from './emulatorFirestore';
 import { createFakePushSender, createFakeSmsSender } from './fakeSenders';
 import { devSecrets } from './secrets';
-import { createFirestore } from '../../functions/src/firestore/createFirestore';
 import type { ServerDependencies } from '../../functions/src/runtime/context';
 
 export function createDevServerDependencies(app: App): ServerDependencies {
-  const firestore = createFirestore(app);
+  const firestore = createEmulatorFirestore(app);
   return {
     firestore,
     auth: getAuth(app),
