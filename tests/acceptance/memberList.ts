@@ -1,5 +1,3 @@
-import { act } from '@testing-library/react-native';
-
 import { insertDoor, insertGrant, insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { createTestPhone, emulator, press } from '../support/testPhone';
 
@@ -22,9 +20,8 @@ export async function openMemberList(spaceFields = {}) {
   return { phone, space, member };
 }
 
-/** Inside `act`, because the app's listeners keep rendering during the read. */
 async function listDocuments(query) {
-  const { docs } = await act(() => query.get());
+  const { docs } = await query.get();
   return docs.map((document) => document.data());
 }
 

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { countSmsMessages, listSpaceDocuments, openMemberList } from './memberList';
-import { generatePhone } from '../../dev/fixtures/documents';
-import { enterText, press } from '../support/testPhone';
+import { generatePhone, insertMember } from '../../dev/fixtures/documents';
+import { emulator, enterText, press } from '../support/testPhone';
 
 async function openMemberDetail(spaceFields = {}) {
   const { space, member } = await openMemberList(spaceFields);
@@ -81,6 +81,19 @@ describe("a member's page", () => {
 
     await screen.findByRole('heading', { name: 'Manager' });
     expect(await listMemberDocuments('memberships')).toMatchObject([{ role: 'manager' }]);
+  });
+
+  it('leaves the manager area when a manager demotes themselves', async () => {
+    const { space } = await openMemberList();
+    await insertMember(emulator, space, { role: 'manager' });
+    await press(/Marina Costa/);
+
+    await press(/Role/);
+    await press(/Member/, 'radio');
+    await press('Save');
+
+    expect(await screen.findByRole('tab', { name: 'Settings', selected: true })).toBeVisible();
+    expect(screen.queryByText('Manager area')).toBeNull();
   });
 
   it('changes the name', async () => {

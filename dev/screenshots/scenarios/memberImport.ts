@@ -66,6 +66,11 @@ export async function runScenario(preview: Preview) {
   await tap(t('common:continue'));
   await captureScreen('access');
 
+  await page.route(IMPORT_URL_PATTERN, (route) => route.abort(), { times: 1 });
+  await tap(t('access.submit', { count }));
+  await waitForText(t('errors:server_unreachable'));
+  await captureScreen('interrupted');
+
   await page.route(IMPORT_URL_PATTERN, async (route) => {
     await captureScreen('progress');
     await route.continue();

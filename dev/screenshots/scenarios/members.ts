@@ -4,12 +4,6 @@ import type { Preview } from '../preview';
 
 const LONG_NAME_PATTERN = /^Maria Eduarda/;
 
-async function openMemberList({ i18n, tap }: Preview, spaceName: string, title: string) {
-  await tap(i18n.t('switchSpace'));
-  await tap(spaceName);
-  await tap(title);
-}
-
 async function captureList({ i18n, seed, tap, fillInput, waitForText, captureScreen }: Preview) {
   const t = i18n.getFixedT(null, 'members');
   await waitForText(seed.people.member.displayName);
@@ -119,12 +113,12 @@ async function captureDeletedAccount({ i18n, context, seed, tap, captureScreen }
 export async function runScenario(preview: Preview) {
   const { i18n, seed, tap, waitForText, captureScreen } = preview;
   const t = i18n.getFixedT(null, ['members', 'common', 'settings', 'errors']);
-  const { coworking, residential } = seed.spaces;
+  const { residential } = seed.spaces;
 
   await preview.signIn(seed.people.manager);
   await tap(t('common:tabs.settings'));
   await tap(t('settings:managerArea'));
-  await openMemberList(preview, coworking.name, t('coworking.title'));
+  await tap(t('coworking.title'));
   await captureList(preview);
   await captureInvitation(preview);
   await captureCredits(preview);
@@ -132,7 +126,9 @@ export async function runScenario(preview: Preview) {
   await captureDeletedAccount(preview);
 
   await tap(t('common:back'));
-  await openMemberList(preview, residential.name, t('residential.title'));
+  await tap(t('common:switchSpace'));
+  await tap(residential.name);
+  await tap(t('residential.title'));
   await tap(seed.people.manager.displayName);
   await waitForText(seed.doors.apartment.name);
   await captureScreen('residential-detail');

@@ -1,7 +1,6 @@
 import { countImportRows } from '@soleira/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ImportRowList } from './ImportRowList';
 import { Button, SegmentedControl, Typography } from '../../../../../components/ui';
@@ -35,12 +34,9 @@ export function PreviewStep({ preview: { file, rows }, onBack, onContinue }: Pre
       rows={visibleRows}
       listHeader={
         <>
-          <View className="gap-1">
-            <Typography role="heading" variant="subtitle">
-              {newCount > 0 ? t('preview.heading', { count: newCount }) : t('preview.nobodyNew')}
-            </Typography>
-            <Typography color="secondary">{t(`preview.message.${status ?? 'new'}`)}</Typography>
-          </View>
+          <Typography role="heading" variant="subtitle">
+            {newCount > 0 ? t('preview.heading', { count: newCount }) : t('preview.nobodyNew')}
+          </Typography>
           <SegmentedControl
             label={t('preview.filterLabel')}
             options={options}
@@ -48,6 +44,7 @@ export function PreviewStep({ preview: { file, rows }, onBack, onContinue }: Pre
             onChange={setStatus}
             isCompact
           />
+          <Typography color="secondary">{t(`preview.message.${status ?? 'new'}`)}</Typography>
         </>
       }
       footer={
