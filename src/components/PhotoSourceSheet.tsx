@@ -21,7 +21,7 @@ export function PhotoSourceSheet({ title, onPick, onClose }: PhotoSourceSheetPro
   });
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} isPending={picking.isPending} onClose={onClose}>
       <View className="-mx-4">
         <ItemRow
           icon="camera-outline"

@@ -12,8 +12,8 @@ import {
   insertUser,
 } from '../../../dev/fixtures/documents';
 import { insertLock } from '../../../dev/fixtures/locks';
+import { createPhotoUpload } from '../../../dev/fixtures/photos';
 import { openOverBluetooth } from '../../support/lockConnection';
-import { createPhotoUpload } from '../../support/photos';
 import { createTestServer, INITIAL_TIME } from '../../support/testServer';
 
 const PROFILE = { displayName: 'Zuleica Wojtyla', phone: '+5511987654321' };

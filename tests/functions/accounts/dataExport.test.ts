@@ -2,8 +2,8 @@ import { DATA_EXPORT_PAGE_SIZE } from '@soleira/domain';
 
 import { setUpAccount } from './accountScenario';
 import { insertUser } from '../../../dev/fixtures/documents';
+import { createPhotoUpload } from '../../../dev/fixtures/photos';
 import { buildDataExport } from '../../../src/services/dataExportService';
-import { createPhotoUpload } from '../../support/photos';
 import { createTestServer, expectRefusal } from '../../support/testServer';
 
 async function exportText(server, user) {

@@ -1,7 +1,7 @@
 import { buildPhotoUrl } from '@soleira/domain';
 
 import { insertUser } from '../../../dev/fixtures/documents';
-import { createPhotoUpload } from '../../support/photos';
+import { createPhotoUpload } from '../../../dev/fixtures/photos';
 import { createTestServer, expectRefusal } from '../../support/testServer';
 
 async function setUpProfilePhoto() {

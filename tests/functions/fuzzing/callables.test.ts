@@ -3,10 +3,10 @@ import { inspect } from 'node:util';
 import { isErrorReason, requestSchemas } from '@soleira/domain';
 import fc from 'fast-check';
 
-import { applyMutation, listFieldPaths, mutationArbitrary } from './mutations';
-import { createTestServer } from '../../support/testServer';
 import { buildCompleteCall } from './buildCompleteCall';
+import { applyMutation, listFieldPaths, mutationArbitrary } from './mutations';
 import { insertSampleSpace } from '../../../dev/fixtures/sampleCalls';
+import { createTestServer } from '../../support/testServer';
 
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const RUNS_PER_FIELD = Number(process.env.FUZZ_RUNS_PER_FIELD ?? 10);
