@@ -43,7 +43,7 @@ export function useInviteForm(
       ...getDefaultEnrollment(doors),
       displayName,
       phoneEntry: buildPhoneEntry(phone),
-      role: 'member',
+      role: 'member' as const,
     },
   });
 
