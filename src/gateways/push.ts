@@ -26,7 +26,7 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
-export interface PushRegistration {
+interface PushRegistration {
   /** The APNs or FCM token. */
   token: string;
   platform: PushPlatform;

@@ -10,7 +10,7 @@ import { emulator, enterText, press, waitForDocuments } from '../support/testPho
 const TUESDAY_NIGHT = { weekdays: [2], startMinute: 22 * 60, endMinute: 2 * 60 };
 
 async function enterTuesdayNightSchedule() {
-  const toggle = await screen.findByRole('switch', { name: 'Weekly schedule' });
+  const toggle = await screen.findByLabelText('Weekly schedule');
   await act(async () => fireEvent(toggle, 'valueChange', true));
   for (const weekday of ['Mon', 'Wed', 'Thu', 'Fri']) await press(weekday, 'checkbox');
   await pickDateTime('From, 09:00', Date.UTC(2020, 0, 1, 22));

@@ -22,7 +22,7 @@ const en = {
     `Soleira: ${sharerName} invited you to a meeting on ${start}, in ${subjectName} (${spaceName}). To get your key, sign in to the Soleira app with this number.`,
 };
 
-export type GrantTexts = typeof en;
+type GrantTexts = typeof en;
 export type GrantTitleKey = Extract<keyof GrantTexts, `${string}Title`>;
 
 export const grantTexts: Record<Locale, GrantTexts> = {

@@ -18,8 +18,7 @@ import { SPACE_KINDS } from '../spaces/space';
 
 export const SHARE_TYPES = ['single_use', 'period', 'permanent'] as const;
 export type ShareType = (typeof SHARE_TYPES)[number];
-export const GRANT_TYPES = ['membership', ...SHARE_TYPES] as const;
-export type GrantType = (typeof GRANT_TYPES)[number];
+const GRANT_TYPES = ['membership', ...SHARE_TYPES] as const;
 export const LIVE_GRANT_STATUSES = ['pending', 'active'] as const;
 const GRANT_STATUSES = [...LIVE_GRANT_STATUSES, 'declined', 'used', 'expired', 'revoked'] as const;
 export type GrantStatus = (typeof GRANT_STATUSES)[number];

@@ -3,7 +3,7 @@ import type { WeeklySchedule } from './schedule';
 import { intersectSchedules, isScheduleWithin } from './scheduleLimits';
 import { findNextValidTime, isGrantLive } from './validity';
 
-export interface ShareRestriction {
+interface ShareRestriction {
   share: Grant;
   /** Null when no valid time remains, so the share must be revoked. */
   remainingSchedule: WeeklySchedule | null;
