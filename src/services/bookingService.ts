@@ -16,7 +16,7 @@ import type { Runtime } from './runtime';
 
 const MAX_CONFIRMED_BOOKINGS = 500;
 
-export function buildStartRangeFilters({ startsAt, endsAt }: TimeInterval) {
+function buildStartRangeFilters({ startsAt, endsAt }: TimeInterval) {
   return [
     where('startsAt', '>=', Timestamp.fromMillis(startsAt)),
     where('startsAt', '<', Timestamp.fromMillis(endsAt)),

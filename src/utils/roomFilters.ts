@@ -11,7 +11,7 @@ export interface ListedRoom extends Room {
   availability: RoomAvailability | undefined;
 }
 
-export interface RoomFilters {
+interface RoomFilters {
   isFreeNow: boolean;
   minCapacity: number | null;
   resources: string[];

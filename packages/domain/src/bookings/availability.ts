@@ -13,9 +13,9 @@ import { DAY_MS, getLocalDay, type TimeInterval } from '../common/time';
 export type TakenSlotStarts = ReadonlySet<number>;
 
 /** `closed` is outside the bookable hours or beyond the booking horizon. */
-export type SlotStatus = 'free' | 'taken' | 'past' | 'closed';
+type SlotStatus = 'free' | 'taken' | 'past' | 'closed';
 
-export interface DaySlot extends TimeInterval {
+interface DaySlot extends TimeInterval {
   status: SlotStatus;
 }
 
