@@ -17,6 +17,13 @@ async function startInternetChannel({ phone, simulator }) {
   registerCleanup(() => simulator.stopSync());
 }
 
+async function enableConfirmation() {
+  await press('Settings', 'tab');
+  const toggle = await screen.findByLabelText('Confirm each opening');
+  await act(async () => fireEvent(toggle, 'valueChange', true));
+  await press('Keys', 'tab');
+}
+
 describe('over Bluetooth', () => {
   it('opens in airplane mode, and logs the event after reconnecting', async () => {
     const { phone, eventQuery, startApp } = await createKeyScenario();
@@ -39,14 +46,7 @@ describe('over Bluetooth', () => {
     const authenticateUser = jest.spyOn(biometrics, 'authenticateUser');
     const createTransport = jest.spyOn(bluetooth, 'createTransport');
     await startApp();
-    await press('Settings', 'tab');
-    fireEvent(
-      await screen.findByRole('switch', { name: /Confirm each opening/ }),
-      'valueChange',
-      true
-    );
-    await screen.findByRole('switch', { name: /Confirm each opening/, checked: true });
-    await press('Keys', 'tab');
+    await enableConfirmation();
     await phone.setState({ biometricResult: 'cancelled' });
 
     await pressOpenInKeyDetail();

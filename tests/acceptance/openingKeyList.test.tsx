@@ -43,17 +43,23 @@ describe('an advertisement', () => {
   async function startWithTerraceAt(distance) {
     const renderRow = jest.spyOn(keyRowModule, 'KeyRow');
     const { phone, insertKey, startApp } = await createKeyScenario();
-    const { simulator } = await insertKey('Terrace', { distance });
+    const terrace = await insertKey('Terrace', { distance });
+    const garage = await insertKey('Garage', { distance: 'out_of_range' });
     const startScan = jest.spyOn(phone.gateways.bluetooth, 'startScan');
     await startApp();
     await screen.findByRole('button', { name: 'Open Main entrance' });
 
-    return function emitAdvertisements(rssiValues) {
+    function emitAdvertisement({ simulator }, rssi) {
       const [{ onResult }] = startScan.mock.lastCall;
       const serviceData = simulator.getAdvertisement();
+      act(() => onResult({ peripheralId: simulator.serial, rssi, serviceData }));
+    }
+
+    return function emitAdvertisements(rssiValues) {
+      // This render includes any pending update from the clock or Firestore.
+      emitAdvertisement(garage, -85);
       renderRow.mockClear();
-      for (const rssi of rssiValues)
-        act(() => onResult({ peripheralId: simulator.serial, rssi, serviceData }));
+      rssiValues.forEach((rssi) => emitAdvertisement(terrace, rssi));
       return renderRow.mock.calls.map(([{ grant }]) => grant.doorName);
     };
   }
