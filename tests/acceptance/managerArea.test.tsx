@@ -9,7 +9,7 @@ import { createManagerScenario } from '../support/managerScenario';
 import { enterText, press } from '../support/testPhone';
 
 async function setSwitch(name, value) {
-  const toggle = await screen.findByRole('switch', { name });
+  const toggle = await screen.findByLabelText(name);
   await act(async () => fireEvent(toggle, 'valueChange', value));
 }
 
