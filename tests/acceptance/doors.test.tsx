@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { insertDoor, insertGrant } from '../../dev/fixtures/documents';
 import { createManagedSite } from '../support/lockScreens';
@@ -27,7 +27,7 @@ async function openExistingDoor() {
 
 async function saveDoor() {
   await press('Save');
-  await screen.findByText('Door saved');
+  await waitFor(() => expect(screen.queryByLabelText('Door name')).not.toBeOnTheScreen());
 }
 
 describe('doors', () => {

@@ -41,7 +41,7 @@ describe('lock settings', () => {
     simulator.restart();
     await pollServer(simulator);
 
-    await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   });
 
   it('delivers a pending change when a lock without Wi-Fi comes into range', async () => {
@@ -52,7 +52,7 @@ describe('lock settings', () => {
 
     siteLock.distance = 'at_door';
 
-    await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
     expect(simulator.getStatus().settings.standbyLight).toBe('off');
   });
 

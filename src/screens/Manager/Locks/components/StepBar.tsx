@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-export const SETUP_STEPS = ['find', 'pair', 'door', 'wifi', 'calibrate', 'review'] as const;
+const SETUP_STEPS = ['find', 'pair', 'door', 'wifi', 'calibrate', 'review'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
 export function StepBar({ currentStep }: { currentStep: SetupStep }) {
