@@ -78,6 +78,12 @@ describe('language', () => {
 describe('"Confirm each opening"', () => {
   const findSwitch = () => screen.findByLabelText('Confirm each opening');
 
+  /** `toBeChecked` does not support Android's native switch, whose prop is named `on`. */
+  async function readSwitchValue() {
+    const { props } = await findSwitch();
+    return props.value ?? props.on;
+  }
+
   async function setSwitch(value) {
     const control = await findSwitch();
     await act(async () => fireEvent(control, 'valueChange', value));
@@ -90,7 +96,7 @@ describe('"Confirm each opening"', () => {
     phone.startApp();
     await press('Settings', 'tab');
 
-    expect(await findSwitch()).toBeChecked();
+    expect(await readSwitchValue()).toBe(true);
   });
 
   it('turns off after the check succeeds', async () => {
@@ -99,7 +105,7 @@ describe('"Confirm each opening"', () => {
 
     await setSwitch(false);
 
-    expect(await findSwitch()).not.toBeChecked();
+    expect(await readSwitchValue()).toBe(false);
   });
 
   it.each(['cancelled', 'failed'])('stays on when the check is %s', async (biometricResult) => {
@@ -109,7 +115,7 @@ describe('"Confirm each opening"', () => {
 
     await setSwitch(false);
 
-    expect(await findSwitch()).toBeChecked();
+    expect(await readSwitchValue()).toBe(true);
   });
 
   it('asks for a screen lock on a phone that has none', async () => {
@@ -118,7 +124,7 @@ describe('"Confirm each opening"', () => {
     await setSwitch(true);
 
     expect(screen.getByText(/This phone has no screen lock/)).toBeVisible();
-    expect(await findSwitch()).not.toBeChecked();
+    expect(await readSwitchValue()).toBe(false);
   });
 });
 

@@ -21,10 +21,10 @@ const GUEST_PROFILE = { displayName: 'Gustavo Kowalski', phone: '+5521976543210'
 const MEETING = { startsAt: INITIAL_TIME + DAY_MS, endsAt: INITIAL_TIME + DAY_MS + HOUR_MS };
 
 /** A space with an entrance, a room and a manager. `callAs` adds the ids of all three. */
-async function insertSite(server, name) {
+async function insertSite(server, name, managerPhone) {
   const space = await insertSpace(server, { name });
   const [manager, door, room] = await Promise.all([
-    insertMember(server, space, { role: 'manager' }),
+    insertMember(server, space, { role: 'manager', phone: managerPhone }),
     insertDoor(server, space, { isEntrance: true }),
     insertRoom(server, space),
   ]);
@@ -101,10 +101,11 @@ async function recordFormerMembership({ door, callAsManager }) {
 /** A user who co-manages `homeSite`, is a guest of `hostSite` and was removed from a third space. */
 export async function setUpAccount() {
   const server = createTestServer();
+  // Fixed numbers, because a random one could share a search token with the user's.
   const [homeSite, hostSite, formerSite, guest] = await Promise.all([
-    insertSite(server, 'Casa Paulista'),
-    insertSite(server, 'Hub Pinheiros'),
-    insertSite(server, 'Estação Centro'),
+    insertSite(server, 'Casa Paulista', '+5511900000001'),
+    insertSite(server, 'Hub Pinheiros', '+5511900000002'),
+    insertSite(server, 'Estação Centro', '+5511900000003'),
     insertUser(server, GUEST_PROFILE),
   ]);
   const user = await registerUser(server, homeSite);
