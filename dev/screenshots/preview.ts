@@ -43,6 +43,15 @@ export async function createPreview({
   const fillInput = (name: string, value: string) =>
     page.getByRole('textbox', { name, exact: true }).last().fill(value);
 
+  async function signIn({ phone }: { phone: string }) {
+    const t = i18n.getFixedT(null, 'signIn');
+    await fillInput(t('phone.label'), phone);
+    await tap(t('phone.submit'));
+    await findElement(t('code.title')).waitFor();
+    await fillInput(t('code.label'), await readLastSignInCode(context.firestore, phone));
+    await findElement(t('code.title')).waitFor({ state: 'hidden' });
+  }
+
   return {
     page,
     context,
@@ -54,14 +63,13 @@ export async function createPreview({
     waitForText: (text: string | RegExp) => findElement(text).waitFor(),
     setPhoneState: (changes: Partial<FakePhone>) =>
       page.evaluate((state) => globalThis.fakePhoneState.setState(state), changes),
+    signIn,
 
-    async signIn({ phone }: { phone: string }) {
-      const t = i18n.getFixedT(null, 'signIn');
-      await fillInput(t('phone.label'), phone);
-      await tap(t('phone.submit'));
-      await findElement(t('code.title')).waitFor();
-      await fillInput(t('code.label'), await readLastSignInCode(context.firestore, phone));
-      await findElement(t('code.title')).waitFor({ state: 'hidden' });
+    /** Signs in as the seed's manager and opens the manager home. */
+    async openManagerArea() {
+      await signIn(seed.people.manager);
+      await tap(i18n.t('tabs.settings'));
+      await tap(i18n.t('settings:managerArea'));
     },
 
     async captureScreen(name: string) {

@@ -96,6 +96,11 @@ export async function enterText(label, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+export async function setSwitch(label, value) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent(control, 'valueChange', value));
+}
+
 /** Waits until `query` has results, and returns them. */
 export function waitForDocuments(query) {
   return waitFor(async () => {
