@@ -1,14 +1,8 @@
-import {
-  creditEntrySchema,
-  type CallableRequest,
-  type CallableResponse,
-  type CreditEntry,
-} from '@soleira/domain';
+import { creditEntrySchema, type CreditEntry } from '@soleira/domain';
 import { orderBy, query, where, type Firestore } from 'firebase/firestore';
 
 import { getCollection } from './backend/collections';
 import type { ListQuery } from './backend/liveSources';
-import type { Runtime } from './runtime';
 
 /** A member's ledger, latest first. The caller pages it. */
 export function buildCreditEntriesQuery(
@@ -34,18 +28,4 @@ export function buildOwnCreditEntriesQuery(
   userId: string
 ): ListQuery<CreditEntry> {
   return { ...buildCreditEntriesQuery(firestore, spaceId, userId), schema: creditEntrySchema };
-}
-
-export function adjustCredits(
-  { api }: Runtime,
-  request: Omit<CallableRequest<'adjustCredits'>, 'requestId'>
-): Promise<CallableResponse<'adjustCredits'>> {
-  return api.callWithRequestId('adjustCredits', request);
-}
-
-export function setMonthlyAllowance(
-  { api }: Runtime,
-  request: CallableRequest<'setMonthlyAllowance'>
-): Promise<CallableResponse<'setMonthlyAllowance'>> {
-  return api.callFunction('setMonthlyAllowance', request);
 }

@@ -2,8 +2,6 @@ import {
   listQueryTokens,
   MAX_DOORS_PER_SPACE,
   membershipSchema,
-  type CallableRequest,
-  type CallableResponse,
   type Grant,
   type Membership,
 } from '@soleira/domain';
@@ -11,7 +9,6 @@ import { FieldPath, limit, orderBy, query, where, type Firestore } from 'firebas
 
 import { getCollection } from './backend/collections';
 import type { ListQuery } from './backend/liveSources';
-import type { Runtime } from './runtime';
 
 export const MAX_SEARCH_RESULT_COUNT = 50;
 
@@ -83,25 +80,4 @@ export function buildMemberGrantsQuery(
       limit(MAX_DOORS_PER_SPACE)
     ),
   };
-}
-
-export function createMembership(
-  { api }: Runtime,
-  request: CallableRequest<'createMembership'>
-): Promise<CallableResponse<'createMembership'>> {
-  return api.callFunction('createMembership', request);
-}
-
-export function updateMembership(
-  { api }: Runtime,
-  request: CallableRequest<'updateMembership'>
-): Promise<CallableResponse<'updateMembership'>> {
-  return api.callFunction('updateMembership', request);
-}
-
-export function grantDoor(
-  { api }: Runtime,
-  request: CallableRequest<'grantDoor'>
-): Promise<CallableResponse<'grantDoor'>> {
-  return api.callFunction('grantDoor', request);
 }

@@ -5,7 +5,6 @@ import { object } from 'yup';
 
 import { allowanceHoursField } from './enrollmentForm';
 import { useRuntime } from '../../context/RuntimeContext';
-import { adjustCredits, setMonthlyAllowance } from '../../services/creditService';
 import { formatHoursEntry, parseHoursEntry } from '../../utils/hoursEntry';
 import { useAction } from '../useAction';
 
@@ -18,7 +17,7 @@ const adjustmentSchema = object({
 
 export function useAllowanceForm(membership: Membership, onSaved: () => void) {
   const { spaceId, userId } = membership;
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(allowanceSchema),
     defaultValues: { allowanceHours: formatHoursEntry(membership.monthlyAllowanceMinutes) },
@@ -27,7 +26,7 @@ export function useAllowanceForm(membership: Membership, onSaved: () => void) {
   const submission = useAction(() =>
     handleSubmit(async ({ allowanceHours }) => {
       const monthlyAllowanceMinutes = parseHoursEntry(allowanceHours) ?? 0;
-      await setMonthlyAllowance(runtime, { spaceId, userId, monthlyAllowanceMinutes });
+      await api.callFunction('setMonthlyAllowance', { spaceId, userId, monthlyAllowanceMinutes });
       onSaved();
     })()
   );
@@ -38,7 +37,7 @@ export function useAllowanceForm(membership: Membership, onSaved: () => void) {
 export type AdjustmentForm = ReturnType<typeof useAdjustmentForm>;
 
 export function useAdjustmentForm({ spaceId, userId }: Membership, onSaved: () => void) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const { control, handleSubmit, reset } = useForm({
     resolver: yupResolver(adjustmentSchema),
     defaultValues: { isDeduction: false, hours: '', note: '' },
@@ -48,7 +47,7 @@ export function useAdjustmentForm({ spaceId, userId }: Membership, onSaved: () =
     handleSubmit(async ({ isDeduction, hours, note }) => {
       const minutes = parseHoursEntry(hours) ?? 0;
       const deltaMinutes = isDeduction ? -minutes : minutes;
-      await adjustCredits(runtime, { spaceId, userId, deltaMinutes, note });
+      await api.callWithRequestId('adjustCredits', { spaceId, userId, deltaMinutes, note });
       onSaved();
       reset();
     })()

@@ -10,7 +10,6 @@ import {
 } from './enrollmentForm';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { StackParams } from '../../navigation/types';
-import { createMembership } from '../../services/memberService';
 import {
   EMPTY_PHONE_ENTRY,
   getEntryPhone,
@@ -36,7 +35,7 @@ export function useInviteForm(
   doors: Door[],
   onInvited: () => void
 ) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const form = useForm({
     resolver: yupResolver(formSchema),
     defaultValues: {
@@ -49,7 +48,7 @@ export function useInviteForm(
 
   const submission = useAction(() =>
     form.handleSubmit(async (values) => {
-      await createMembership(runtime, {
+      await api.callFunction('createMembership', {
         ...buildEnrollmentRequest(values, doors),
         spaceId,
         displayName: values.displayName,

@@ -1,7 +1,7 @@
 import type { Door, Grant, Membership } from '@soleira/domain';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { buildMemberGrantsQuery, grantDoor } from '../../services/memberService';
+import { buildMemberGrantsQuery } from '../../services/memberService';
 import { useAction } from '../useAction';
 import { useLiveList, type LiveData } from '../useLiveData';
 import { useDoors } from '../useSpaceData';
@@ -31,9 +31,9 @@ export function useMemberDoors({ spaceId, userId }: Membership): LiveData<Member
 
 /** `grantDoor` is idempotent, so a partial failure can be retried with the same doors. */
 export function useDoorGranting({ userId }: Membership, onGranted: () => void) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   return useAction(async (doorIds: string[]) => {
-    for (const doorId of doorIds) await grantDoor(runtime, { doorId, userId });
+    for (const doorId of doorIds) await api.callFunction('grantDoor', { doorId, userId });
     onGranted();
   });
 }

@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { updateMembership } from '../../services/memberService';
 import { useAction } from '../useAction';
 
 type MembershipChanges = Omit<CallableRequest<'updateMembership'>, 'spaceId' | 'userId'>;
@@ -12,9 +11,9 @@ type MembershipChanges = Omit<CallableRequest<'updateMembership'>, 'spaceId' | '
 const renameSchema = object({ displayName: nameField });
 
 export function useMembershipUpdate({ spaceId, userId }: Membership, onSaved?: () => void) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   return useAction(async (changes: MembershipChanges) => {
-    await updateMembership(runtime, { spaceId, userId, ...changes });
+    await api.callFunction('updateMembership', { spaceId, userId, ...changes });
     onSaved?.();
   });
 }
