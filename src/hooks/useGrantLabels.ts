@@ -1,8 +1,9 @@
-import { formatMinuteOfDay, getLocalDay, type Grant, type WeeklySchedule } from '@soleira/domain';
+import { getLocalDay, type Grant, type WeeklySchedule } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useTimeFormatter } from './useTimeFormatter';
 import { useRuntime } from '../context/RuntimeContext';
+import { formatSchedule } from '../utils/formatSchedule';
 import { joinCaption } from '../utils/text';
 
 /** Describes a grant: `type` is `Period`, and `validity` is `Until 15 Jan, 18:00`. */
@@ -26,12 +27,9 @@ export function useGrantLabels(grant: Grant): { type: string; validity: string }
     );
   }
 
-  function describeSchedule({ weekdays, startMinute, endMinute }: WeeklySchedule): string {
-    const dayNames = t('time.weekdays', { returnObjects: true }).filter((_, weekday) =>
-      weekdays.includes(weekday)
-    );
-    const hours = `${formatMinuteOfDay(startMinute)} – ${formatMinuteOfDay(endMinute)}`;
-    return formatter.appendZoneLabel([...dayNames, hours].join(', '), clock.getTime());
+  function describeSchedule(schedule: WeeklySchedule): string {
+    const dayNames = t('time.weekdays', { returnObjects: true });
+    return formatter.appendZoneLabel(formatSchedule(schedule, dayNames), clock.getTime());
   }
 
   const validity = joinCaption(

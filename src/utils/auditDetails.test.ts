@@ -55,8 +55,8 @@ describe('listAuditDetails', () => {
 
     expect(await listDetails('space_updated', { bookableHours }, 'pt-BR')).toEqual([
       'Horários de reserva:',
-      'Seg, Ter · 08:00 – 20:00',
-      'Sáb · 08:00 – 12:00',
+      'Seg, Ter, 08:00 – 20:00',
+      'Sáb, 08:00 – 12:00',
     ]);
   });
 });

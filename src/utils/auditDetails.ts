@@ -1,6 +1,5 @@
 import {
   formatDuration,
-  formatMinuteOfDay,
   groupItems,
   type AuditEntry,
   type BookableDay,
@@ -10,6 +9,7 @@ import {
 } from '@soleira/domain';
 import type { TFunction } from 'i18next';
 
+import { formatSchedule } from './formatSchedule';
 import { formatLongInterval } from './timeRanges';
 
 export const AUDIT_NAMESPACES = ['logs', 'common', 'locks'] as const;
@@ -38,14 +38,8 @@ export function listAuditDetails(entry: AuditEntry, context: AuditTextContext): 
     .flatMap((line) => line || []);
 }
 
-function formatSchedule(
-  { weekdays, startMinute, endMinute }: WeeklySchedule,
-  { t }: AuditTextContext
-): string {
-  const dayNames = t('common:time.weekdays', { returnObjects: true }).filter((_, weekday) =>
-    weekdays.includes(weekday)
-  );
-  return `${dayNames.join(', ')} · ${formatMinuteOfDay(startMinute)} – ${formatMinuteOfDay(endMinute)}`;
+function describeSchedule(schedule: WeeklySchedule, { t }: AuditTextContext): string {
+  return formatSchedule(schedule, t('common:time.weekdays', { returnObjects: true }));
 }
 
 function describeBookableHours(days: BookableDay[] | null, context: AuditTextContext): Lines {
@@ -57,7 +51,7 @@ function describeBookableHours(days: BookableDay[] | null, context: AuditTextCon
   }));
   return [
     context.t('details.bookableHours'),
-    ...schedules.map((schedule) => formatSchedule(schedule, context)),
+    ...schedules.map((schedule) => describeSchedule(schedule, context)),
   ];
 }
 
@@ -139,7 +133,7 @@ function describeCommonValues(
   const { name, schedule, startsAt, endsAt, reason } = changes;
   return [
     name && name !== targetName && t('details.name', { name }),
-    schedule === null ? t('details.noSchedule') : schedule && formatSchedule(schedule, context),
+    schedule === null ? t('details.noSchedule') : schedule && describeSchedule(schedule, context),
     startsAt !== undefined &&
       endsAt !== undefined &&
       formatLongInterval({ startsAt, endsAt }, context),
