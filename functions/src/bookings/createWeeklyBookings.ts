@@ -1,6 +1,7 @@
 import {
   assertRoomNotArchived,
   calculateChargeMinutes,
+  DomainError,
   findBookingViolation,
   getWeeklyInterval,
   removeDuplicates,
@@ -12,11 +13,11 @@ import { addBooking } from './addBooking';
 import { buildConfirmationContent } from './bookingNotifications';
 import { assertSlotsFree, runSlotTransaction } from './bookingSlots';
 import { openCreditLedger } from '../credits/creditLedger';
-import { findDocuments, requireDocument } from '../firestore/documents';
+import { findDocumentTuple, requireDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
-import { requireActiveMember } from '../members/authorization';
-import { addNotification, findRecipient } from '../messaging/notifyUser';
-import { listRoomDoors } from '../rooms/roomQueries';
+import { assertActiveMember, getMembershipReference } from '../members/authorization';
+import { addNotification } from '../messaging/notifyUser';
+import { listRoomDoors } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
 
 export function deriveBookingId(userId: string, requestId: string, bookingIndex: number): string {
@@ -40,13 +41,18 @@ export function createWeeklyBookings(
   return runSlotTransaction(context, async (scope) => {
     attemptCount += 1;
     const room = await requireDocument(scope, collections.rooms.doc(roomId));
-    const [membership, storedBookings, space, doors, recipient] = await Promise.all([
-      requireActiveMember(scope, room.spaceId),
-      findDocuments(scope, bookingReferences),
-      requireDocument(scope, collections.spaces.doc(room.spaceId)),
-      listRoomDoors(scope, roomId),
-      findRecipient(scope, caller.userId),
+    const [[membership, space, user, ...bookings], doors] = await Promise.all([
+      findDocumentTuple(scope, [
+        getMembershipReference(scope, room.spaceId, caller.userId),
+        collections.spaces.doc(room.spaceId),
+        collections.users.doc(caller.userId),
+        ...bookingReferences,
+      ]),
+      listRoomDoors(scope, room),
     ]);
+    assertActiveMember(membership, room.spaceId, caller.userId);
+    if (!space) throw new DomainError('not_found', `Space ${room.spaceId} does not exist`);
+    const storedBookings = bookings.filter((booking) => booking !== undefined);
     if (storedBookings.length > 0) return { bookingIds: storedBookings.map(({ id }) => id) };
     assertRoomNotArchived(room);
 
@@ -69,7 +75,9 @@ export function createWeeklyBookings(
       (interval) => addBooking(scope, ledger, { ...interval, room, doors }).booking
     );
     ledger.saveBalance();
-    if (recipient && firstBooking) {
+    if (user && firstBooking) {
+      // The booker sees the result on screen, so no device gets a push.
+      const recipient = { userId: user.id, locale: user.locale, devices: [] };
       addNotification(scope, recipient, buildConfirmationContent(firstBooking, repeats));
     }
     return { bookingIds: occurrences.map(({ id }) => id) };

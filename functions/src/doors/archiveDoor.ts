@@ -5,6 +5,7 @@ import { addDoorAuditEntry, requireManagedDoor } from './managedDoors';
 import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { queryDocuments, updateDocument } from '../firestore/documents';
 import { revokeGrants } from '../grants/reduceGrants';
+import { removeDoorFromRoom } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
 
 /**
@@ -27,6 +28,7 @@ export async function archiveDoor(
     if (grants.length < GRANT_PAGE_SIZE) {
       const doorReference = scope.collections.doors.doc(doorId);
       updateDocument(scope.transaction, doorReference, { archivedAt: scope.now });
+      removeDoorFromRoom(scope, door);
       addDoorAuditEntry(scope, door, 'door_archived');
     }
     return grants.length;

@@ -15,6 +15,7 @@ import { buildDoorBookingGrants } from '../bookings/doorBookingGrants';
 import { findDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import { requireManager } from '../members/authorization';
+import { addDoorToRoom } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
@@ -41,6 +42,7 @@ export function createDoor(
     });
 
     transaction.create(doors.doc(doorId), door);
+    addDoorToRoom(scope, door);
     transaction.create(lockStates.doc(doorId), buildInitialLockState(doorId, spaceId));
     for (const grant of [managerGrant, ...bookingGrants]) {
       transaction.create(grants.doc(grant.id), grant);

@@ -13,6 +13,7 @@ import { queryDocuments, requireDocument, updateDocument } from '../firestore/do
 import { selectChangedFields } from '../firestore/selectChangedFields';
 import { revokeGrants } from '../grants/reduceGrants';
 import { advanceDoorLockState } from '../locks/lockStates';
+import { addDoorToRoom, removeDoorFromRoom } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
@@ -61,6 +62,10 @@ async function saveDoorChanges(
   for (const grant of nextBookingGrants)
     transaction.create(collections.grants.doc(grant.id), grant);
   updateDocument(transaction, collections.doors.doc(door.id), changes);
+  if (changes.roomId !== undefined) {
+    removeDoorFromRoom(scope, door);
+    addDoorToRoom(scope, { ...door, ...changes });
+  }
   addDoorAuditEntry(scope, door, 'door_updated', changes);
 }
 

@@ -38,16 +38,27 @@ export async function requireDocument<Document>(
   return document;
 }
 
-/** Reads `references` in one request and omits those that do not exist. */
-export async function findDocuments<Document>(
+type References<Documents> = { [Index in keyof Documents]: DocumentReference<Documents[Index]> };
+type OptionalDocuments<Documents> = { [Index in keyof Documents]: Documents[Index] | undefined };
+
+/** Reads documents of any collections in one request, and returns them in the same order. */
+export async function findDocumentTuple<Documents extends unknown[]>(
   { firestore, transaction }: DocumentReader,
-  references: DocumentReference<Document>[]
-): Promise<Document[]> {
-  if (references.length === 0) return [];
+  references: [...References<Documents>]
+): Promise<OptionalDocuments<Documents>> {
   // The SDK's typings omit the document type from `Firestore.getAll`, though it applies converters.
   const reader = transaction ?? (firestore as Pick<Transaction, 'getAll'>);
-  const snapshots = await reader.getAll(...references);
-  return snapshots.map((snapshot) => snapshot.data()).filter((document) => document !== undefined);
+  const snapshots = references.length > 0 ? await reader.getAll(...references) : [];
+  return snapshots.map((snapshot) => snapshot.data()) as OptionalDocuments<Documents>;
+}
+
+/** Reads `references` in one request and omits those that do not exist. */
+export async function findDocuments<Document>(
+  reader: DocumentReader,
+  references: DocumentReference<Document>[]
+): Promise<Document[]> {
+  const documents = await findDocumentTuple<Document[]>(reader, references);
+  return documents.filter((document) => document !== undefined);
 }
 
 export async function queryDocuments<Document>(

@@ -19,12 +19,11 @@ export function findCallerMembership(
   return findDocument(context, getMembershipReference(context, spaceId, context.caller.userId));
 }
 
-export async function requireActiveMember(
-  context: CallerContext,
-  spaceId: string
-): Promise<Membership> {
-  const { userId } = context.caller;
-  const membership = await findCallerMembership(context, spaceId);
+export function assertActiveMember(
+  membership: Membership | undefined,
+  spaceId: string,
+  userId: string
+): asserts membership is Membership {
   if (!membership || membership.status === 'removed') {
     throw new DomainError('not_member', `User ${userId} is not a member of space ${spaceId}`);
   }
@@ -34,6 +33,14 @@ export async function requireActiveMember(
       `User ${userId} is suspended in space ${spaceId}`
     );
   }
+}
+
+export async function requireActiveMember(
+  context: CallerContext,
+  spaceId: string
+): Promise<Membership> {
+  const membership = await findCallerMembership(context, spaceId);
+  assertActiveMember(membership, spaceId, context.caller.userId);
   return membership;
 }
 

@@ -17,7 +17,7 @@ import type { LockDenialReason } from '@soleira/lock-protocol';
 
 import { getCommandReference, type CommandOutcome, type LockCommand } from './lockCommands';
 import { createUnconfirmedEvent, ignoreAlreadyExistsError } from './unconfirmedEvents';
-import { findDocument, queryDocuments, requireDocument } from '../firestore/documents';
+import { findDocument, requireDocument } from '../firestore/documents';
 import { waitForResult } from '../locks/waitForResult';
 import type { CallerContext } from '../runtime/context';
 
@@ -69,11 +69,8 @@ async function authorizeCommand(
 ): Promise<LockCommand> {
   const { grant, attemptId, receivedAt } = attempt;
   const { doors, locks } = context.collections;
-  const lockQuery = locks.where('doorId', '==', grant.doorId).where('removedAt', '==', null);
-  const [door, [lock]] = await Promise.all([
-    requireDocument(context, doors.doc(grant.doorId)),
-    queryDocuments(context, lockQuery.limit(1)),
-  ]);
+  const door = await requireDocument(context, doors.doc(grant.doorId));
+  const lock = door.lockId && (await requireDocument(context, locks.doc(door.lockId)));
 
   if (!lock)
     throw createRefusal(getGrantDenialReason(grant, receivedAt) ?? 'lock_not_installed', grant);

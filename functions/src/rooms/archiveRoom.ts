@@ -1,6 +1,7 @@
 import type { CallableRequest, CallableResponse, Door, Room } from '@soleira/domain';
 
-import { listRoomDoors, requireManagedRoom } from './roomQueries';
+import { listRoomDoors } from './roomDoors';
+import { requireManagedRoom } from './roomQueries';
 import { addRoomAuditEntry } from './roomWrites';
 import { createUpcomingBookingQuery } from '../bookings/bookingQueries';
 import { cancelBookingPage, CANCELLATION_PAGE_SIZE } from '../bookings/cancellation';
@@ -21,7 +22,7 @@ export async function archiveRoom(
   async function processPage(scope: TransactionScope<CallerContext>): Promise<number> {
     const { room } = await requireManagedRoom(scope, roomId);
     if (room.archivedAt !== null) return 0;
-    const doors = await listRoomDoors(scope, roomId);
+    const doors = await listRoomDoors(scope, room);
 
     const query = createUpcomingBookingQuery(scope).where('roomId', '==', roomId);
     const bookingCount = await cancelBookingPage(scope, query, { initiator: 'manager', reason });
@@ -39,7 +40,11 @@ export async function archiveRoom(
 
 function writeArchivedRoom(scope: TransactionScope, room: Room, doors: Door[]): void {
   const { transaction, collections, now } = scope;
-  updateDocument(transaction, collections.rooms.doc(room.id), { archivedAt: now, photoUrls: [] });
+  updateDocument(transaction, collections.rooms.doc(room.id), {
+    archivedAt: now,
+    photoUrls: [],
+    doorIds: [],
+  });
   for (const photoUrl of room.photoUrls) deletePhoto(scope, photoUrl);
   for (const door of doors) {
     updateDocument(transaction, collections.doors.doc(door.id), { roomId: null });

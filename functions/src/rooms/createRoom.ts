@@ -33,6 +33,7 @@ export function createRoom(
       spaceId,
       ...fields,
       photoUrls: [],
+      doorIds: [],
       createdAt: scope.now,
       archivedAt: null,
     };

@@ -22,6 +22,8 @@ export const roomSchema = object({
   capacity: integerField,
   resources: createListField(textField),
   creditsPerHour: integerField,
+  /** The unarchived doors whose `roomId` is this room, so that a booking needs no query. */
+  doorIds: createListField(idField),
   createdAt: timeField,
   archivedAt: timeField.nullable(),
 });
