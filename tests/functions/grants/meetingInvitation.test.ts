@@ -1,5 +1,5 @@
 import { createMeetingScenario, openEachDoor } from './meetingScenario';
-import { insertGrant, insertUser } from '../../../dev/fixtures/documents';
+import { insertGrant, insertMembership, insertUser } from '../../../dev/fixtures/documents';
 import { parseClock } from '../bookings/bookingScenario';
 
 /** The guest accepts and fetches tokens on the day before the meeting, then stays offline. */
@@ -52,6 +52,75 @@ describe('a meeting invitation', () => {
       await relayRecords(member, key, key.simulator);
 
     expect(await openEachDoor(cachedKeys)).toEqual(['grant_reduced', 'grant_reduced']);
+  });
+});
+
+describe('a door that joins the room of a meeting', () => {
+  /** The guest has a pending invitation, and the room's door has left the room. */
+  async function createDetachedDoorScenario() {
+    const scenario = await createMeetingScenario();
+    const { server, manager, roomDoor, inviteGuest, listGuestGrants } = scenario;
+    const updateDoor = (fields) =>
+      server.callAs(manager, 'updateDoor', { doorId: roomDoor.id, ...fields });
+    const listLiveGuestGrants = async () =>
+      (await listGuestGrants()).filter(({ status }) => status !== 'revoked');
+    await inviteGuest();
+    await updateDoor({ roomId: null });
+    const [entranceShare] = await listLiveGuestGrants();
+
+    return {
+      ...scenario,
+      listLiveGuestGrants,
+      acceptInvitation: () => scenario.respondInvitation(entranceShare.id, 'accept'),
+      attachDoor: (fields) => updateDoor({ roomId: roomDoor.roomId, ...fields }),
+    };
+  }
+
+  it.each([
+    ['acceptInvitation', 'attachDoor'],
+    ['attachDoor', 'acceptInvitation'],
+  ])('opens for a guest when %s precedes %s', async (...actionNames) => {
+    const scenario = await createDetachedDoorScenario();
+    const { server, guest, fetchMeetingKeys } = scenario;
+
+    for (const name of actionNames) await scenario[name]();
+    server.setTime(parseClock('10:00'));
+
+    expect(await openEachDoor(await fetchMeetingKeys(guest))).toEqual(['opened', 'opened']);
+  });
+
+  it('gives a guest no key if it does not allow sharing', async () => {
+    const { door, attachDoor, listLiveGuestGrants } = await createDetachedDoorScenario();
+
+    await attachDoor({ allowsSharing: false });
+
+    expect(await listLiveGuestGrants()).toMatchObject([{ doorId: door.id }]);
+  });
+
+  it('gives no second key to a guest who holds it as an entrance', async () => {
+    const { door, attachDoor, listLiveGuestGrants } = await createDetachedDoorScenario();
+
+    await attachDoor({ doorId: door.id });
+
+    expect(await listLiveGuestGrants()).toHaveLength(1);
+  });
+
+  it.each(['member', 'guest'])('issues no token while the %s is suspended', async (personName) => {
+    const scenario = await createDetachedDoorScenario();
+    const { server, space, manager, guest } = scenario;
+    await insertMembership(server, space, guest);
+    await scenario.acceptInvitation();
+    const { userId } = scenario[personName];
+    await server.callAs(manager, 'updateMembership', {
+      spaceId: space.id,
+      userId,
+      status: 'suspended',
+    });
+
+    await scenario.attachDoor();
+    server.setTime(parseClock('10:00'));
+
+    expect((await server.callAs(guest, 'issueOpenTokens')).tokens).toEqual([]);
   });
 });
 
