@@ -79,9 +79,10 @@ export function eraseProfile(context: CallerContext): Promise<void> {
     const user = await findDocument(scope, userReference);
     if (!user) return;
 
-    const [memberships, devices, newGrants] = await Promise.all([
+    const [memberships, devices, spaces, newGrants] = await Promise.all([
       listUserMemberships(scope, user.id),
       queryDocuments(scope, collections.devices.where('userId', '==', user.id)),
+      queryDocuments(scope, collections.spaces.where('receptionPhone', '==', user.phone)),
       queryDocuments(scope, createUnerasedGrantQuery(scope, user).limit(1)),
     ]);
     if (newGrants.length > 0 || memberships.some(({ status }) => status !== 'removed')) {
@@ -91,6 +92,9 @@ export function eraseProfile(context: CallerContext): Promise<void> {
 
     for (const { id } of memberships) {
       updateDocument(scope.transaction, collections.memberships.doc(id), ERASED_MEMBER_IDENTITY);
+    }
+    for (const { id } of spaces) {
+      updateDocument(scope.transaction, collections.spaces.doc(id), { receptionPhone: null });
     }
     for (const { id } of devices) scope.transaction.delete(collections.devices.doc(id));
     if (user.photoUrl) deletePhoto(scope, user.photoUrl);

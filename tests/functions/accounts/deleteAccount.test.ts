@@ -50,6 +50,15 @@ describe('deleteAccount', () => {
     expect(await listIdentifyingCollections(server)).toEqual([]);
   });
 
+  it("removes the user's number as a space's reception number", async () => {
+    const { server, user, homeSite } = await setUpAccount();
+    await homeSite.callAs(user, 'updateSpace', { receptionPhone: user.phone });
+
+    await server.callAs(user, 'deleteAccount');
+
+    expect(await listIdentifyingCollections(server)).toEqual([]);
+  });
+
   it('deletes the photo', async () => {
     const { server } = await setUpDeletedAccount();
 
