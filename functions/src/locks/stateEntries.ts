@@ -1,4 +1,4 @@
-import { OPEN_TOKEN_LIFETIME_MS, type LockState } from '@soleira/domain';
+import { LOCK_STATE_ENTRY_LIFETIME_MS, type LockState } from '@soleira/domain';
 import { MAX_STATE_ENTRY_COUNT, type StateRecord } from '@soleira/lock-protocol';
 
 export type StateEntries = Pick<StateRecord, 'minIssuedAt' | 'reducedGrants' | 'revokedDeviceIds'>;
@@ -18,7 +18,9 @@ export function selectStateEntries(state: LockState, now: number): StateEntries 
 
   return {
     minIssuedAt:
-      latestOmittedExpiry === undefined ? 0 : latestOmittedExpiry - OPEN_TOKEN_LIFETIME_MS + 1,
+      latestOmittedExpiry === undefined
+        ? 0
+        : latestOmittedExpiry - LOCK_STATE_ENTRY_LIFETIME_MS + 1,
     reducedGrants: state.reducedGrants.filter(isSelected),
     revokedDeviceIds: state.revokedDevices.filter(isSelected).map(({ deviceId }) => deviceId),
   };

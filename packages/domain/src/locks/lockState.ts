@@ -1,9 +1,16 @@
 import { object, type InferType } from 'yup';
 
 import { createListField, idField, integerField, timeField } from '../common/fields';
-import { DAY_MS } from '../common/time';
+import { DAY_MS, MINUTE_MS } from '../common/time';
 
 export const OPEN_TOKEN_LIFETIME_MS = DAY_MS;
+/** Tokens are issued until an entry's transaction commits, for which Firestore allows 270 s. */
+export const LOCK_STATE_ENTRY_LIFETIME_MS = OPEN_TOKEN_LIFETIME_MS + 5 * MINUTE_MS;
+/**
+ * Keeps the document under Firestore's 1 MiB. It exceeds the entry count of a signed state, whose
+ * `minIssuedAt` therefore covers the entries that are dropped here.
+ */
+const MAX_STORED_ENTRY_COUNT = 1000;
 
 /**
  * What the lock of one door must refuse. The id is the door's, so it survives replacing the lock.
@@ -44,7 +51,7 @@ export function advanceLockState(
   { reducedGrants = [], revokedDeviceIds = [] }: LockStateAdditions,
   now: number
 ): LockState {
-  const expiresAt = now + OPEN_TOKEN_LIFETIME_MS;
+  const expiresAt = now + LOCK_STATE_ENTRY_LIFETIME_MS;
   const replacedGrantIds = new Set(reducedGrants.map((entry) => entry.grantId));
   return {
     ...state,
@@ -54,10 +61,10 @@ export function advanceLockState(
         (entry) => entry.expiresAt > now && !replacedGrantIds.has(entry.grantId)
       ),
       ...reducedGrants.map((entry) => ({ ...entry, expiresAt })),
-    ],
+    ].slice(-MAX_STORED_ENTRY_COUNT),
     revokedDevices: [
       ...state.revokedDevices.filter((entry) => entry.expiresAt > now),
       ...revokedDeviceIds.map((deviceId) => ({ deviceId, expiresAt })),
-    ],
+    ].slice(-MAX_STORED_ENTRY_COUNT),
   };
 }
