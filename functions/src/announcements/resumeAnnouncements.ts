@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@soleira/domain';
+import * as logger from 'firebase-functions/logger';
 
 import { deliverAnnouncement } from './deliverAnnouncement';
 import { toTimestamp } from '../firestore/collections';
@@ -15,5 +16,10 @@ export async function resumeAnnouncements(context: ServerContext): Promise<void>
     .where('createdAt', '<=', toTimestamp(context.getTime() - DELIVERY_TIMEOUT_MS))
     .limit(MAX_ANNOUNCEMENTS_PER_RUN);
 
-  for (const { id } of await queryDocuments(context, query)) await deliverAnnouncement(context, id);
+  for (const { id } of await queryDocuments(context, query)) {
+    // A failing announcement stays first in the results, so a rejection would block the others.
+    await deliverAnnouncement(context, id).catch((error: unknown) =>
+      logger.error(`Delivering announcement ${id} failed`, error)
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import { isLockPolling, LOCK_OFFLINE_TIMEOUT_MS } from '@soleira/domain';
+import * as logger from 'firebase-functions/logger';
 
 import { alertManagers } from './alertManagers';
 import { advanceDoorLockState } from './lockStates';
@@ -17,7 +18,14 @@ export async function markOfflineLocks(context: ServerContext): Promise<void> {
     .orderBy('lastPolledAt');
 
   for await (const locks of queryPages(query, PAGE_SIZE)) {
-    await Promise.all(locks.map((lock) => markLockOffline(context, lock.id)));
+    // A failing lock stays on the first page, so a rejection would block the later pages.
+    await Promise.all(
+      locks.map(({ id }) =>
+        markLockOffline(context, id).catch((error: unknown) =>
+          logger.error(`Marking lock ${id} offline failed`, error)
+        )
+      )
+    );
   }
 }
 

@@ -4,6 +4,8 @@ import { setUpAnnouncement } from './announcementScenario';
 import { RECIPIENT_PAGE_SIZE } from '../../../functions/src/announcements/recipients';
 import { failTransaction } from '../../support/failTransaction';
 
+jest.mock('firebase-functions/logger');
+
 const TWO_PAGE_MEMBER_COUNT = RECIPIENT_PAGE_SIZE + 20;
 
 async function expectOneDeliveryPerMember(scenario) {
@@ -59,6 +61,20 @@ describe('resumeAnnouncements', () => {
     await scenario.server.runJob('resumeAnnouncements');
 
     await expectOneDeliveryPerMember(scenario);
+  });
+
+  it('finishes a delivery when an earlier one fails again', async () => {
+    const { server, sendAnnouncement } = await setUpAnnouncement({ memberCount: 1 });
+    for (const title of ['Earlier', 'Later']) {
+      failTransaction(server, 1);
+      await expect(sendAnnouncement({ requestId: title, title })).rejects.toThrow('Injected');
+      server.advanceTime(5 * MINUTE_MS);
+    }
+    failTransaction(server, 0);
+
+    await server.runJob('resumeAnnouncements');
+
+    expect(await server.listDocuments('notifications')).toMatchObject([{ title: 'Later' }]);
   });
 
   it('skips a delivery whose call may still be running', async () => {

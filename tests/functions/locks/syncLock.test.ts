@@ -1,10 +1,13 @@
 import { MINUTE_MS } from '@soleira/domain';
 
-import { insertMember } from '../../../dev/fixtures/documents';
+import { insertDoor, insertMember } from '../../../dev/fixtures/documents';
+import { insertLock } from '../../../dev/fixtures/locks';
 import { LockSimulator } from '../../../dev/lockSimulator';
 import { openOverBluetooth } from '../../support/lockConnection';
 import { createLockScenario } from '../../support/lockScenario';
 import { INITIAL_TIME } from '../../support/testServer';
+
+jest.mock('firebase-functions/logger');
 
 async function createSyncScenario() {
   const scenario = await createLockScenario({ hasWifi: true });
@@ -101,6 +104,18 @@ describe('markOfflineLocks', () => {
     await server.runJob('markOfflineLocks');
 
     expect(await server.listDocuments('notifications')).toHaveLength(2);
+  });
+
+  it('tells managers of one lock when the transaction of another fails', async () => {
+    const { server, space, lock } = await createSyncScenario();
+    const deletedDoor = await insertDoor(server, space);
+    await insertLock(server, deletedDoor, { hasWifi: true });
+    await server.collections.doors.doc(deletedDoor.id).delete();
+    server.advanceTime(5 * MINUTE_MS);
+
+    await server.runJob('markOfflineLocks');
+
+    expect(await server.listDocuments('notifications')).toMatchObject([{ refId: lock.id }]);
   });
 
   it('leaves a lock that polled within 5 min', async () => {
