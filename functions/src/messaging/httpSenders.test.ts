@@ -49,6 +49,12 @@ describe('createHttpSmsSender', () => {
 
     expect(() => sender.assertConfigured()).toThrow('Parameter ENDPOINT_URL is not set');
   });
+
+  it('reports a URL without https before any message is sent', () => {
+    const sender = createHttpSmsSender(buildEndpoint('sms.example/send'));
+
+    expect(() => sender.assertConfigured()).toThrow('ENDPOINT_URL must be an https URL');
+  });
 });
 
 describe('createHttpPushSender', () => {

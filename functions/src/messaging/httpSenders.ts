@@ -20,6 +20,7 @@ export function createHttpSmsSender(endpoint: EndpointParameters): SmsSender {
     if (endpoint.url.value() === '') {
       throw new DomainError('sms_not_configured', `Parameter ${endpoint.url.name} is not set`);
     }
+    assertHttpsUrl(endpoint.url);
   }
 
   return {
@@ -40,10 +41,14 @@ export function createHttpPushSender(endpoint: EndpointParameters): PushSender {
   };
 }
 
-async function postJson({ url, secret }: EndpointParameters, body: object): Promise<void> {
+function assertHttpsUrl(url: Parameter): void {
   if (!url.value().startsWith('https://')) {
     throw new Error(`Parameter ${url.name} must be an https URL, received "${url.value()}"`);
   }
+}
+
+async function postJson({ url, secret }: EndpointParameters, body: object): Promise<void> {
+  assertHttpsUrl(url);
   const response = await fetch(url.value(), {
     method: 'POST',
     headers: { authorization: `Bearer ${secret.value()}`, 'content-type': 'application/json' },

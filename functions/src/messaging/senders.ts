@@ -6,7 +6,7 @@ export interface SmsMessage {
 }
 
 export interface SmsSender {
-  /** Throws `sms_not_configured`, naming the missing parameter, if nothing can be sent. */
+  /** Throws an error that names the missing or invalid parameter, if nothing can be sent. */
   assertConfigured(): void;
   send(message: SmsMessage): Promise<void>;
 }
