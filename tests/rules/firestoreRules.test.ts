@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import {
   assertFails,
@@ -9,6 +9,7 @@ import {
 import { setLogLevel } from 'firebase/firestore';
 
 const RULES = readFileSync('firestore.rules', 'utf8');
+const SERVER_COLLECTION_PATTERN = /(?<=getCollection\S*\([\w.]+, ')\w+/g;
 
 /** Each caller's user id and membership. Its device id is the caller's name. */
 const CALLERS = {
@@ -53,6 +54,7 @@ const READERS_BY_PATH = {
   'photos/sample': [],
   'userPhones/sample': [],
   'signInCodes/sample': [],
+  'invitationQuotas/sample': [],
   'lockSecrets/sample': [],
   'lockCommands/sample': [],
   'devSmsMessages/sample': [],
@@ -61,6 +63,10 @@ const PATHS = Object.keys(READERS_BY_PATH);
 
 let environment;
 let databases;
+
+function getCollectionName(path) {
+  return path.split('/')[0];
+}
 
 async function insertDocuments(database) {
   const fields = {
@@ -122,14 +128,25 @@ afterAll(() => environment.cleanup());
 it('has a case for every collection that the rules name', () => {
   const ruleCollections = [...RULES.matchAll(/match \/(\w+)\/\{\w+\} /g)].map((match) => match[1]);
   const readableCollections = PATHS.filter((path) => READERS_BY_PATH[path].length > 0).map(
-    (path) => path.split('/')[0]
+    getCollectionName
   );
 
   expect(readableCollections.sort()).toEqual(ruleCollections.sort());
 });
 
+it('has a case for every collection that the server declares', () => {
+  const serverCollections = readdirSync('functions/src', { recursive: true })
+    .filter((fileName) => fileName.endsWith('.ts'))
+    .map((fileName) => readFileSync(`functions/src/${fileName}`, 'utf8'))
+    .flatMap((source) => source.match(SERVER_COLLECTION_PATTERN) ?? []);
+
+  expect(PATHS.map(getCollectionName).sort()).toEqual(
+    [...serverCollections, 'devSmsMessages'].sort()
+  );
+});
+
 describe.each(PATHS)('%s', (path) => {
-  const collectionName = path.split('/')[0];
+  const collectionName = getCollectionName(path);
 
   it(`is readable by: ${READERS_BY_PATH[path].join(', ') || 'nobody'}`, async () => {
     expect(await listAllowedCallers((database) => database.doc(path).get())).toEqual(
@@ -159,6 +176,28 @@ describe.each(PATHS)('%s', (path) => {
 
   it('cannot be deleted', async () => {
     expect(await listAllowedCallers((database) => database.doc(path).delete())).toEqual([]);
+  });
+});
+
+describe('queries', () => {
+  it.each([
+    ['memberships', 'spaceId', 'space', ['manager']],
+    ['grants', 'spaceId', 'space', ['manager']],
+    ['bookings', 'spaceId', 'space', ['manager']],
+    ['creditEntries', 'spaceId', 'space', ['manager']],
+    ['accessEvents', 'spaceId', 'space', ['manager']],
+    ['notifications', 'spaceId', 'space', []],
+    ['memberships', 'userId', 'owner', ['owner']],
+    ['grants', 'userId', 'guest', ['guest']],
+    ['grants', 'sharedBy', 'sharer', ['sharer']],
+    ['accessEvents', 'sharedBy', 'sharer', []],
+    ['users', 'phone', '+5511987654321', []],
+  ])('of %s with %s == %s are allowed for %j', async (collectionName, field, value, expected) => {
+    const allowedCallers = await listAllowedCallers((database) =>
+      database.collection(collectionName).where(field, '==', value).get()
+    );
+
+    expect(allowedCallers).toEqual(expected);
   });
 });
 
@@ -192,6 +231,10 @@ describe('client writes', () => {
     ['grants/sample', { schedule: null }],
     ['grants/sample', { endsAt: null }],
     ['grants/sample', { isMeetingGuest: true }],
+    ['grants/sample', { suspendedUserIds: [] }],
+    ['doors/sample', { allowsSharing: true }],
+    ['lockStates/sample', { reducedGrants: [] }],
+    ['rooms/sample', { creditsPerHour: 0 }],
     ['spaces/space', { bookableHours: null }],
     ['spaces/space', { receptionPhone: '+551130000000' }],
     ['devices/ownerOnRevokedDevice', { revokedAt: null }],
