@@ -8,21 +8,24 @@ import { DoorFormScreen } from '../screens/Manager/Doors/DoorFormScreen';
 import { DoorsScreen } from '../screens/Manager/Doors/DoorsScreen';
 import { ManagerHomeScreen } from '../screens/Manager/Home/ManagerHomeScreen';
 import { SpaceRulesScreen } from '../screens/Manager/Home/SpaceRulesScreen';
-import { InviteMemberScreen } from '../screens/Manager/Members/InviteMemberScreen';
-import { ImportMembersScreen } from '../screens/Manager/Members/ImportMembersScreen';
-import { GrantScheduleScreen } from '../screens/Sharing/GrantScheduleScreen';
-import { LocksScreen } from '../screens/Manager/Locks/LocksScreen';
 import { AddLockScreen } from '../screens/Manager/Locks/AddLockScreen';
 import { LockSettingsScreen } from '../screens/Manager/Locks/LockSettingsScreen';
+import { LocksScreen } from '../screens/Manager/Locks/LocksScreen';
 import { LockWifiScreen } from '../screens/Manager/Locks/LockWifiScreen';
-import { ManagedRoomsScreen } from '../screens/Manager/Rooms/ManagedRoomsScreen';
-import { RoomFormScreen } from '../screens/Manager/Rooms/RoomFormScreen';
 import { AccessLogScreen } from '../screens/Manager/Logs/AccessLogScreen';
 import { ChangeLogScreen } from '../screens/Manager/Logs/ChangeLogScreen';
 import { ExportsScreen } from '../screens/Manager/Logs/ExportsScreen';
+import { ImportMembersScreen } from '../screens/Manager/Members/ImportMembersScreen';
+import { InviteMemberScreen } from '../screens/Manager/Members/InviteMemberScreen';
 import { MemberCreditsScreen } from '../screens/Manager/Members/MemberCreditsScreen';
 import { MemberDetailScreen } from '../screens/Manager/Members/MemberDetailScreen';
 import { MembersScreen } from '../screens/Manager/Members/MembersScreen';
+import { ManagedRoomsScreen } from '../screens/Manager/Rooms/ManagedRoomsScreen';
+import { RoomFormScreen } from '../screens/Manager/Rooms/RoomFormScreen';
+import { GrantScheduleScreen } from '../screens/Sharing/GrantScheduleScreen';
+
+/** From iOS 26 a swipe anywhere on the screen goes back, which competes with dragging a slider. */
+const SLIDER_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export const managerScreens = (
   <>
@@ -35,8 +38,16 @@ export const managerScreens = (
     <Stack.Screen name={ROUTES.IMPORT_MEMBERS} component={ImportMembersScreen} />
     <Stack.Screen name={ROUTES.GRANT_SCHEDULE} component={GrantScheduleScreen} />
     <Stack.Screen name={ROUTES.LOCKS} component={LocksScreen} />
-    <Stack.Screen name={ROUTES.ADD_LOCK} component={AddLockScreen} />
-    <Stack.Screen name={ROUTES.LOCK_SETTINGS} component={LockSettingsScreen} />
+    <Stack.Screen
+      name={ROUTES.ADD_LOCK}
+      component={AddLockScreen}
+      options={SLIDER_SCREEN_OPTIONS}
+    />
+    <Stack.Screen
+      name={ROUTES.LOCK_SETTINGS}
+      component={LockSettingsScreen}
+      options={SLIDER_SCREEN_OPTIONS}
+    />
     <Stack.Screen name={ROUTES.LOCK_WIFI} component={LockWifiScreen} />
     <Stack.Screen name={ROUTES.DOORS} component={DoorsScreen} />
     <Stack.Screen name={ROUTES.DOOR_FORM} component={DoorFormScreen} />

@@ -43,5 +43,5 @@ export function useDoorAssignment(options: DoorAssignmentOptions) {
     doorId === null ? form.handleSubmit(attachToNewDoor)() : attachLock(doorId, replacesLockId)
   );
 
-  return { doorId, setDoorId, control: form.control, isDirty: form.formState.isDirty, submission };
+  return { doorId, setDoorId, control: form.control, submission };
 }

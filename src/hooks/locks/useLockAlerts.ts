@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLockNavigation } from './useLockNavigation';
 import { useLocks } from './useLocks';
-import { findLockIssue, type LockIssue } from '../../services/lockService';
+import { findLockIssue, type LockIssue } from '../../utils/lockIssue';
 import { useNow } from '../useNow';
 import { useTimeFormatter } from '../useTimeFormatter';
 

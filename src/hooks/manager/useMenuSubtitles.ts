@@ -27,6 +27,8 @@ export function useMenuSubtitles(manager: Membership, summary: SpaceSummary | un
   }
 
   function describeMembers({ activeMemberCount, suspendedMemberCount }: SpaceSummary): string {
+    const hasOnlyManager = activeMemberCount + suspendedMemberCount === 1;
+    if (hasOnlyManager) return t('firstStep.members');
     return joinCaption(
       t('count.active', { count: activeMemberCount }),
       suspendedMemberCount > 0 && t('count.suspended', { count: suspendedMemberCount })

@@ -20,7 +20,7 @@ export interface People extends LoadState {
 
 /** Names the members and guests with `userIds`, which the caller memoizes. */
 export function usePeople(spaceId: string, userIds: string[]): People {
-  const { t } = useTranslation('manager');
+  const { t } = useTranslation(['manager', 'members']);
   const { api } = useRuntime();
   const { storage } = useAccount();
   const isOnline = useIsOnline();
@@ -47,7 +47,7 @@ export function usePeople(spaceId: string, userIds: string[]): People {
   function getName(userId: string): string {
     const person = peopleById.get(userId);
     if (!person) return LOADING_NAME;
-    return person.name || getPhone(userId) || t('people.deletedAccount');
+    return person.name || getPhone(userId) || t('members:deletedAccount');
   }
 
   return { getName, getPhone, error: isOnline ? error : null, retry: loadPeople };

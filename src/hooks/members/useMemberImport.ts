@@ -1,12 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { countImportRows, type Door, type ImportRow } from '@soleira/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormContext } from 'react-hook-form';
 
 import {
   buildEnrollmentRequest,
   enrollmentFormSchema,
   getDefaultEnrollment,
+  type EnrollmentValues,
 } from './enrollmentForm';
 import type { ImportPreview } from './useImportPreview';
 import { useRuntime } from '../../context/RuntimeContext';
@@ -16,16 +17,23 @@ import { useLiveList } from '../useLiveData';
 
 export type MemberImport = ReturnType<typeof useMemberImport>;
 
-/** Imports a previewed file. A retry reuses `importId`, so `addedCount` spans all attempts. */
+export function useImportForm(doors: Door[]) {
+  return useForm({
+    resolver: yupResolver(enrollmentFormSchema),
+    defaultValues: getDefaultEnrollment(doors),
+  });
+}
+
+/**
+ * Imports a previewed file with the values of the enclosing `FormProvider`. A retry reuses
+ * `importId`, so `addedCount` spans all attempts.
+ */
 export function useMemberImport(spaceId: string, preview: ImportPreview, doors: Door[]) {
   const { importId, file } = preview;
   const runtime = useRuntime();
   const [resultRows, setResultRows] = useState<ImportRow[]>();
   const progress = useLiveList(buildImportProgressQuery(runtime.firestore, spaceId, importId));
-  const form = useForm({
-    resolver: yupResolver(enrollmentFormSchema),
-    defaultValues: getDefaultEnrollment(doors),
-  });
+  const form = useFormContext<EnrollmentValues>();
 
   const submission = useAction(async () => {
     const enrollment = buildEnrollmentRequest(form.getValues(), doors);

@@ -11,7 +11,7 @@ import {
 import { useLiveList } from '../useLiveData';
 import { usePagedList, type PagedList } from '../usePagedList';
 
-const SEARCH_DEBOUNCE_MS = 250;
+const DEBOUNCE_DELAY_MS = 250;
 
 interface MemberList extends PagedList<Membership> {
   isSearchResult: boolean;
@@ -51,7 +51,7 @@ function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
   useEffect(() => {
     if (text === debouncedText) return undefined;
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [text, debouncedText]);
   return debouncedText;

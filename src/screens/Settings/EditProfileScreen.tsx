@@ -5,31 +5,23 @@ import { ProfilePhotoEditor } from './components/ProfilePhotoEditor';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { LoadStatus } from '../../components/LoadStatus';
 import { Page } from '../../components/Page';
-import { Banner, Button, FormTextInput, LabeledField, Typography } from '../../components/ui';
-import { useIsOnline } from '../../hooks/useConnectivity';
+import { SubmitButton } from '../../components/SubmitButton';
+import { FormTextInput, LabeledField, Typography } from '../../components/ui';
 import { useDisplayNameForm } from '../../hooks/useDisplayNameForm';
 import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/types';
+import { useFormExit } from '../useFormExit';
 
-function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void }) {
+function ProfileForm({ user }: { user: User }) {
   const { t } = useTranslation(['settings', 'common']);
-  const isOnline = useIsOnline();
-  const { form, submission } = useDisplayNameForm(user.displayName, onSaved);
+  const exitForm = useFormExit();
+  const { form, submission } = useDisplayNameForm(user.displayName, () =>
+    exitForm(t('common:saved'))
+  );
 
   return (
     <Page
       title={t('profile.title')}
-      footer={
-        <>
-          <Banner tone="danger" message={submission.errorMessage} />
-          <Button
-            label={t('common:save')}
-            onPress={submission.run}
-            isDisabled={!isOnline}
-            isPending={submission.isPending}
-          />
-        </>
-      }>
+      footer={<SubmitButton label={t('common:save')} submission={submission} />}>
       <ProfilePhotoEditor user={user} />
       <FormTextInput
         control={form.control}
@@ -49,11 +41,11 @@ function ProfileForm({ user, onSaved }: { user: User; onSaved: () => void }) {
   );
 }
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const { t } = useTranslation('settings');
   const user = useUser();
 
-  if (user.data) return <ProfileForm user={user.data} onSaved={navigation.goBack} />;
+  if (user.data) return <ProfileForm user={user.data} />;
   return (
     <Page title={t('profile.title')}>
       <LoadStatus state={user} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatHolderName, type Grant } from '@soleira/domain';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,18 +7,16 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { LoadStatus } from '../../components/LoadStatus';
 import { Page } from '../../components/Page';
 import { SubmitButton } from '../../components/SubmitButton';
-import { Avatar, Banner, Card, ItemRow, showToast } from '../../components/ui';
+import { Avatar, Banner, Card, ItemRow } from '../../components/ui';
 import { useGrant } from '../../hooks/sharing/useGrant';
 import { useScheduleForm } from '../../hooks/sharing/useScheduleForm';
 import type { ScreenProps } from '../../navigation/types';
+import { useFormExit } from '../useFormExit';
 
 function ScheduleForm({ grant }: { grant: Grant }) {
   const { t } = useTranslation(['sharing', 'common']);
-  const navigation = useNavigation();
-  const { form, submission } = useScheduleForm(grant, () => {
-    showToast(t('common:saved'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const exitForm = useFormExit();
+  const { form, submission } = useScheduleForm(grant, () => exitForm(t('common:saved')));
 
   return (
     <Page

@@ -7,7 +7,7 @@ import { CancellationSheet } from './components/CancellationSheet';
 import { UnblockSheet } from './components/UnblockSheet';
 import { DayPicker } from '../../../components/DayPicker';
 import { ListPage } from '../../../components/Page';
-import { Button, Chip, HorizontalScroller } from '../../../components/ui';
+import { Button } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useAccount } from '../../../context/AccountContext';
 import { useAgenda } from '../../../hooks/agenda/useAgenda';
@@ -18,11 +18,12 @@ import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import type { ScreenProps } from '../../../navigation/types';
 import type { AgendaItem } from '../../../utils/agendaItems';
 import { capitalizeText } from '../../../utils/text';
+import { FilterChips } from '../components/FilterChips';
 import { PeopleErrorBanner } from '../components/PeopleErrorBanner';
 
 export function AgendaScreen({ route, navigation }: ScreenProps<'Agenda'>) {
   const { spaceId } = route.params;
-  const { t } = useTranslation('agenda');
+  const { t } = useTranslation(['agenda', 'managedRooms']);
   const { userId } = useAccount();
   const isOnline = useIsOnline();
   const now = useNow();
@@ -34,6 +35,8 @@ export function AgendaScreen({ route, navigation }: ScreenProps<'Agenda'>) {
   );
   const [selectedItem, setSelectedItem] = useState<AgendaItem | null>(null);
   const closeSheet = () => setSelectedItem(null);
+  const openRoomForm = () => navigation.navigate(ROUTES.ROOM_FORM, { spaceId });
+  const hasRooms = rooms.length > 0;
 
   function openItem(item: AgendaItem) {
     // A manager's own booking follows the refund rules of any booker.
@@ -76,17 +79,16 @@ export function AgendaScreen({ route, navigation }: ScreenProps<'Agenda'>) {
         toolbar={
           <>
             <DayPicker days={days} selectedDay={day} timezone={timezone} onChange={selectDay} />
-            <HorizontalScroller>
-              {[{ id: null, name: t('allRooms') }, ...rooms].map(({ id, name }) => (
-                <Chip
-                  key={String(id)}
-                  role="radio"
-                  label={name}
-                  isSelected={id === roomId}
-                  onPress={() => selectRoom(id)}
-                />
-              ))}
-            </HorizontalScroller>
+            {hasRooms && (
+              <FilterChips
+                options={[
+                  { value: null, label: t('allRooms') },
+                  ...rooms.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
+                value={roomId}
+                onChange={selectRoom}
+              />
+            )}
             <PeopleErrorBanner people={people} />
           </>
         }
@@ -96,14 +98,15 @@ export function AgendaScreen({ route, navigation }: ScreenProps<'Agenda'>) {
         emptyMessage={{
           icon: 'calendar-outline',
           title: t('empty.title'),
-          message: t(rooms.length === 0 ? 'empty.noRooms' : 'empty.message'),
+          message: t(hasRooms ? 'empty.message' : 'empty.noRooms'),
+          action: hasRooms ? undefined : { label: t('managedRooms:add'), onPress: openRoomForm },
         }}
         footer={
           <Button
             icon="construct-outline"
             label={t('block.title')}
             onPress={openBlockForm}
-            isDisabled={!isOnline || rooms.length === 0}
+            isDisabled={!isOnline || !hasRooms}
           />
         }
       />

@@ -5,25 +5,21 @@ import { View } from 'react-native';
 import { DateAndTimeField } from '../../../components/DateAndTimeField';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Page } from '../../../components/Page';
-import {
-  Banner,
-  Button,
-  Chip,
-  ConfirmSheet,
-  LabeledField,
-  showToast,
-} from '../../../components/ui';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { Chip, ConfirmSheet, LabeledField } from '../../../components/ui';
 import { useBlockForm } from '../../../hooks/agenda/useBlockForm';
 import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useRooms } from '../../../hooks/useSpaceData';
 import type { ScreenProps } from '../../../navigation/types';
+import { useFormExit } from '../../useFormExit';
 import { AffectedBookings } from '../components/AffectedBookings';
 import { ReasonInput } from '../components/ReasonInput';
 
-export function BlockRoomScreen({ route, navigation }: ScreenProps<'BlockRoom'>) {
+export function BlockRoomScreen({ route }: ScreenProps<'BlockRoom'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('agenda');
+  const exitForm = useFormExit();
   const isOnline = useIsOnline();
   const { timezone, caption } = useManagedSpace(spaceId);
   const rooms = useRooms(spaceId).data ?? [];
@@ -31,10 +27,7 @@ export function BlockRoomScreen({ route, navigation }: ScreenProps<'BlockRoom'>)
   const form = useBlockForm({
     ...route.params,
     timezone,
-    onBlocked() {
-      showToast(t('block.done'));
-      if (navigation.isFocused()) navigation.goBack();
-    },
+    onBlocked: () => exitForm(t('block.done')),
   });
   const { block, affectedBookings, submission } = form;
   const affectedCount = affectedBookings?.data?.length;
@@ -49,15 +42,14 @@ export function BlockRoomScreen({ route, navigation }: ScreenProps<'BlockRoom'>)
       title={t('block.title')}
       subtitle={caption}
       footer={
-        <>
-          <Banner tone="danger" message={submission.errorMessage} />
-          <Button
-            label={t('block.action')}
-            onPress={affectedCount ? () => setIsConfirming(true) : submission.run}
-            isDisabled={!isOnline || affectedCount === undefined}
-            isPending={submission.isPending}
-          />
-        </>
+        <SubmitButton
+          label={t('block.action')}
+          submission={{
+            ...submission,
+            run: affectedCount ? () => setIsConfirming(true) : submission.run,
+          }}
+          isDisabled={affectedCount === undefined}
+        />
       }>
       <LabeledField label={t('block.room')} hint={block.roomId ? undefined : t('block.roomHint')}>
         <View role="radiogroup" className="flex-row flex-wrap gap-2">

@@ -7,15 +7,15 @@ import { ListPage } from '../../../components/Page';
 import { BottomSheet, Button, Typography } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useAnnouncements } from '../../../hooks/announcements/useAnnouncements';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import { useOwnMembership } from '../../../hooks/useOwnAccess';
 import type { ScreenProps } from '../../../navigation/types';
 
 export function AnnouncementsScreen({ navigation, route }: ScreenProps<'Announcements'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('announcements');
   const isOnline = useIsOnline();
-  const manager = useOwnMembership(spaceId);
+  const { caption } = useManagedSpace(spaceId);
   const announcements = useAnnouncements(spaceId);
   const [selectedAnnouncement, setSelectedAnnouncement] = useState<Announcement | null>(null);
 
@@ -23,22 +23,19 @@ export function AnnouncementsScreen({ navigation, route }: ScreenProps<'Announce
     <>
       <ListPage
         title={t('title')}
-        subtitle={manager?.spaceName}
+        subtitle={caption}
         list={announcements}
         emptyMessage={{
           icon: 'megaphone-outline',
           title: t('empty.title'),
           message: t('empty.message'),
         }}
-        renderItem={(announcement) =>
-          manager && (
-            <AnnouncementRow
-              announcement={announcement}
-              manager={manager}
-              onPress={() => setSelectedAnnouncement(announcement)}
-            />
-          )
-        }
+        renderItem={(announcement) => (
+          <AnnouncementRow
+            announcement={announcement}
+            onPress={() => setSelectedAnnouncement(announcement)}
+          />
+        )}
         footer={
           <Button
             icon="create-outline"

@@ -3,38 +3,28 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { ConfirmSubmissionSheet } from '../../../components/ConfirmSubmissionSheet';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Page } from '../../../components/Page';
-import {
-  Banner,
-  Button,
-  ConfirmSheet,
-  FormTextInput,
-  showToast,
-  Typography,
-} from '../../../components/ui';
+import { Banner, Button, FormTextInput, Typography } from '../../../components/ui';
 import { useAnnouncementForm } from '../../../hooks/announcements/useAnnouncementForm';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import { useOwnMembership } from '../../../hooks/useOwnAccess';
 import type { ScreenProps } from '../../../navigation/types';
+import { useFormExit } from '../../useFormExit';
 
-export function ComposeAnnouncementScreen({
-  navigation,
-  route,
-}: ScreenProps<'ComposeAnnouncement'>) {
+export function ComposeAnnouncementScreen({ route }: ScreenProps<'ComposeAnnouncement'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('announcements');
+  const exitForm = useFormExit();
   const isOnline = useIsOnline();
-  const manager = useOwnMembership(spaceId);
-  const formatRecipients = (count: number) =>
-    t(`recipients.${manager?.spaceKind ?? 'coworking'}`, { count });
+  const { spaceKind, caption } = useManagedSpace(spaceId);
+  const formatRecipients = (count: number) => t(`recipients.${spaceKind}`, { count });
 
   const { form, review, submission, confirmation, closeConfirmation } = useAnnouncementForm(
     spaceId,
-    (recipientCount) => {
-      showToast(t('compose.sent', { recipients: formatRecipients(recipientCount) }));
-      if (navigation.isFocused()) navigation.goBack();
-    }
+    (recipientCount) =>
+      exitForm(t('compose.sent', { recipients: formatRecipients(recipientCount) }))
   );
   const body = useWatch({ control: form.control, name: 'body' });
   const bodyLengths = { length: body.length, maxLength: MAX_ANNOUNCEMENT_BODY_LENGTH };
@@ -43,12 +33,10 @@ export function ComposeAnnouncementScreen({
   return (
     <Page
       title={t('compose.title')}
-      subtitle={manager?.spaceName}
+      subtitle={caption}
       footer={
         <>
-          {!confirmation && (
-            <Banner tone="danger" message={review.errorMessage ?? submission.errorMessage} />
-          )}
+          <Banner tone="danger" message={review.errorMessage} />
           <Button
             label={t('compose.review')}
             onPress={() => {
@@ -80,27 +68,24 @@ export function ComposeAnnouncementScreen({
         multiline
       />
 
-      {confirmation && (
-        <ConfirmSheet
+      {/* The count can arrive while the guard's sheet is open, and only one may be mounted. */}
+      {confirmation ? (
+        <ConfirmSubmissionSheet
           title={t('confirm.title', { recipients: formatRecipients(confirmation.recipientCount) })}
           message={t('confirm.message')}
-          confirmButton={{
-            icon: 'megaphone-outline',
-            label: t('confirm.send'),
-            onPress: () => submission.run(confirmation.request),
-            isDisabled: !isOnline,
-            isPending: submission.isPending,
-          }}
+          label={t('confirm.send')}
+          variant="primary"
+          submission={{ ...submission, run: () => submission.run(confirmation.request) }}
           dismissLabel={t('confirm.dismiss')}
-          errorMessage={submission.errorMessage}
           onClose={closeConfirmation}>
           <View className="gap-1 rounded-card bg-page p-4">
             <Typography variant="bodyBold">{confirmation.request.title}</Typography>
             <Typography>{confirmation.request.body}</Typography>
           </View>
-        </ConfirmSheet>
+        </ConfirmSubmissionSheet>
+      ) : (
+        <DiscardGuard isEnabled={form.formState.isDirty && !submission.isPending} />
       )}
-      <DiscardGuard isEnabled={form.formState.isDirty && !submission.isPending} />
     </Page>
   );
 }

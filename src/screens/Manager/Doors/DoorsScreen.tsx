@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListPage } from '../../../components/Page';
 import { Button, Card, ItemRow } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useDoors, useRooms } from '../../../hooks/useSpaceData';
 import type { ScreenProps } from '../../../navigation/types';
@@ -12,6 +13,7 @@ import { joinCaption } from '../../../utils/text';
 export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('doors');
+  const { caption } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const doors = useDoors(spaceId);
   const rooms = useRooms(spaceId);
@@ -29,6 +31,7 @@ export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
   return (
     <ListPage
       title={t('title')}
+      subtitle={caption}
       list={doors}
       emptyMessage={{ icon: 'enter-outline', title: t('list.empty'), message: t('list.emptyHint') }}
       renderItem={(door) => (

@@ -6,7 +6,7 @@ import { RemovedLockPage } from './components/RemovedLockPage';
 import { RemoveLockSheet } from './components/RemoveLockSheet';
 import { PairedLockSteps } from './steps/PairedLockSteps';
 import { UnpairedLockSteps } from './steps/UnpairedLockSteps';
-import { showToast } from '../../../components/ui';
+import { showToast } from '../../../utils/showToast';
 import { ROUTES } from '../../../constants/routes';
 import { useLockRemoval } from '../../../hooks/locks/useLockRemoval';
 import { useLocks } from '../../../hooks/locks/useLocks';

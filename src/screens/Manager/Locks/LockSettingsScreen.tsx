@@ -7,7 +7,6 @@ import { Page } from '../../../components/Page';
 import { useLockRemoval } from '../../../hooks/locks/useLockRemoval';
 import { useLock } from '../../../hooks/locks/useLocks';
 import { useLockSession } from '../../../hooks/locks/useLockSession';
-import { useOwnMembership } from '../../../hooks/useOwnAccess';
 import type { ScreenProps } from '../../../navigation/types';
 
 export function LockSettingsScreen({ route }: ScreenProps<'LockSettings'>) {
@@ -16,22 +15,14 @@ export function LockSettingsScreen({ route }: ScreenProps<'LockSettings'>) {
   const session = useLockSession();
   const removal = useLockRemoval(session);
   const lock = useLock(spaceId, lockId);
-  const manager = useOwnMembership(spaceId);
 
   if (lock.data === null || removal.deliveryStatus) return <RemovedLockPage removal={removal} />;
-  if (!lock.data || !manager) {
+  if (!lock.data) {
     return (
       <Page title={t('settings.title')}>
         <LoadStatus state={lock} />
       </Page>
     );
   }
-  return (
-    <LockSettingsForm
-      session={session}
-      lock={lock.data}
-      timezone={manager.timezone}
-      removal={removal}
-    />
-  );
+  return <LockSettingsForm session={session} lock={lock.data} removal={removal} />;
 }

@@ -6,12 +6,14 @@ import { Button, Card } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
 import { useLockNavigation } from '../../../hooks/locks/useLockNavigation';
 import { useLocks } from '../../../hooks/locks/useLocks';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/types';
 
 export function LocksScreen({ route, navigation }: ScreenProps<'Locks'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('locks');
+  const { caption } = useManagedSpace(spaceId);
   const now = useNow();
   const locks = useLocks(spaceId);
   const navigateToLock = useLockNavigation();
@@ -19,6 +21,7 @@ export function LocksScreen({ route, navigation }: ScreenProps<'Locks'>) {
   return (
     <ListPage
       title={t('title')}
+      subtitle={caption}
       list={locks}
       emptyMessage={{
         icon: 'lock-closed-outline',

@@ -2,22 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MemberRow } from './components/MemberRow';
+import { MembershipRow } from './components/MembershipRow';
 import { ListPage } from '../../../components/Page';
-import { Banner, Button, Chip, HorizontalScroller, SearchInput } from '../../../components/ui';
+import { Banner, Button, SearchInput } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useMemberList } from '../../../hooks/members/useMemberList';
-import { useSpaceKind } from '../../../hooks/members/useSpaceKind';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import type { ScreenProps } from '../../../navigation/types';
 import type { MemberFilter } from '../../../services/memberService';
+import { FilterChips } from '../components/FilterChips';
 
 const FILTERS: MemberFilter[] = ['current', 'managers', 'suspended', 'removed'];
 
 export function MembersScreen({ route, navigation }: ScreenProps<'Members'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('members');
-  const spaceKind = useSpaceKind(spaceId);
+  const { spaceKind, caption } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<MemberFilter>('current');
   const [searchText, setSearchText] = useState('');
@@ -29,25 +30,20 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>) {
   return (
     <ListPage
       title={t(`${spaceKind}.title`)}
+      subtitle={caption}
       toolbar={
         <>
           <SearchInput label={t('list.search')} value={searchText} onChange={setSearchText} />
-          <HorizontalScroller>
-            {FILTERS.map((value) => (
-              <Chip
-                key={value}
-                role="radio"
-                label={t(`${spaceKind}.filter.${value}`)}
-                isSelected={value === filter}
-                onPress={() => setFilter(value)}
-              />
-            ))}
-          </HorizontalScroller>
+          <FilterChips
+            options={FILTERS.map((value) => ({ value, label: t(`list.filter.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       }
       list={members}
       listHeader={members.isTruncated && <Banner tone="navy" message={t('list.truncated')} />}
-      renderItem={(membership) => <MemberRow membership={membership} />}
+      renderItem={(membership) => <MembershipRow membership={membership} />}
       emptyMessage={{
         icon: members.isSearchResult ? 'search' : 'people-outline',
         title: t(`list.empty.${emptyKey}.title`),

@@ -4,20 +4,24 @@ import { ListPage } from '../../../components/Page';
 import { StoredPhoto } from '../../../components/StoredPhoto';
 import { Button, Card, ItemRow } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
+import { useManagedSpace } from '../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import { useRooms } from '../../../hooks/useSpaceData';
+import { useDoors, useRooms } from '../../../hooks/useSpaceData';
 import type { ScreenProps } from '../../../navigation/types';
 import { joinCaption } from '../../../utils/text';
 
 export function ManagedRoomsScreen({ route, navigation }: ScreenProps<'ManagedRooms'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation(['managedRooms', 'rooms']);
+  const { caption } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const rooms = useRooms(spaceId);
+  const doors = useDoors(spaceId).data;
 
   return (
     <ListPage
       title={t('title')}
+      subtitle={caption}
       list={rooms}
       emptyMessage={{
         icon: 'business-outline',
@@ -37,7 +41,8 @@ export function ManagedRoomsScreen({ route, navigation }: ScreenProps<'ManagedRo
             title={room.name}
             subtitle={joinCaption(
               t('rooms:capacity', { count: room.capacity }),
-              t('rooms:rate', { count: room.creditsPerHour })
+              t('rooms:rate', { count: room.creditsPerHour }),
+              doors?.every(({ roomId }) => roomId !== room.id) && t('noDoor.label')
             )}
             onPress={() => navigation.navigate(ROUTES.ROOM_FORM, { spaceId, roomId: room.id })}
           />

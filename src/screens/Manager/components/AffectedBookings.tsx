@@ -10,7 +10,7 @@ import { usePeople } from '../../../hooks/manager/usePeople';
 import type { LiveData } from '../../../hooks/useLiveData';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 
-const PAGE_SIZE = 20;
+const BOOKINGS_PER_PAGE = 20;
 
 interface AffectedBookingsProps {
   spaceId: string;
@@ -21,7 +21,7 @@ interface AffectedBookingsProps {
 export function AffectedBookings({ spaceId, bookings }: AffectedBookingsProps) {
   const { t } = useTranslation('agenda');
   const { formatInterval } = useTimeFormatter(useManagedSpace(spaceId).timezone);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(BOOKINGS_PER_PAGE);
   const userIds = useMemo(() => bookings.data?.map(({ userId }) => userId) ?? [], [bookings.data]);
   const people = usePeople(spaceId, userIds);
 
@@ -45,7 +45,7 @@ export function AffectedBookings({ spaceId, bookings }: AffectedBookingsProps) {
         <Button
           variant="text"
           label={t('affected.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          onPress={() => setVisibleCount(visibleCount + BOOKINGS_PER_PAGE)}
         />
       )}
     </>

@@ -2,10 +2,11 @@ import { formatDuration } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, ConfirmSheet, ItemRow, showToast } from '../../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
+import { Avatar, ItemRow } from '../../../../components/ui';
+import { showToast } from '../../../../utils/showToast';
 import { useManagerCancellation } from '../../../../hooks/agenda/useAgendaActions';
 import type { People } from '../../../../hooks/manager/usePeople';
-import { useIsOnline } from '../../../../hooks/useConnectivity';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
 import type { AgendaBooking } from '../../../../utils/agendaItems';
 import { ReasonInput } from '../../components/ReasonInput';
@@ -18,7 +19,6 @@ interface CancellationSheetProps {
 
 export function CancellationSheet({ booking, people, onClose }: CancellationSheetProps) {
   const { t } = useTranslation('agenda');
-  const isOnline = useIsOnline();
   const { formatInterval } = useTimeFormatter(booking.timezone);
   const { control, submission } = useManagerCancellation(booking.id, () => {
     onClose();
@@ -28,22 +28,16 @@ export function CancellationSheet({ booking, people, onClose }: CancellationShee
   const refund = formatDuration(booking.creditMinutesCharged);
 
   return (
-    <ConfirmSheet
+    <ConfirmSubmissionSheet
       title={t('cancel.title')}
       message={
         booking.creditMinutesCharged > 0
           ? t('cancel.refundMessage', { refund })
           : t('cancel.message')
       }
-      confirmButton={{
-        variant: 'danger',
-        label: t('cancel.action'),
-        onPress: submission.run,
-        isDisabled: !isOnline,
-        isPending: submission.isPending,
-      }}
+      label={t('cancel.action')}
+      submission={submission}
       dismissLabel={t('cancel.dismiss')}
-      errorMessage={submission.errorMessage}
       onClose={onClose}>
       <View className="-mx-4 -my-2">
         <ItemRow
@@ -54,6 +48,6 @@ export function CancellationSheet({ booking, people, onClose }: CancellationShee
         <ItemRow icon="business-outline" title={booking.name} subtitle={formatInterval(booking)} />
       </View>
       <ReasonInput control={control} name="reason" isRequired />
-    </ConfirmSheet>
+    </ConfirmSubmissionSheet>
   );
 }

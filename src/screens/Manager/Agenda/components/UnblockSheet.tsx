@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmSheet, ItemRow, showToast } from '../../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
+import { ItemRow } from '../../../../components/ui';
+import { showToast } from '../../../../utils/showToast';
 import { useBlockRemoval } from '../../../../hooks/agenda/useAgendaActions';
-import { useIsOnline } from '../../../../hooks/useConnectivity';
 import { useLocale } from '../../../../hooks/useLocale';
 import type { AgendaBlock } from '../../../../utils/agendaItems';
 import { formatLongInterval } from '../../../../utils/timeRanges';
@@ -17,24 +18,19 @@ interface UnblockSheetProps {
 export function UnblockSheet({ block, timezone, onClose }: UnblockSheetProps) {
   const { t } = useTranslation('agenda');
   const locale = useLocale();
-  const isOnline = useIsOnline();
   const removal = useBlockRemoval(block.id, () => {
     onClose();
     showToast(t('unblock.done'));
   });
 
   return (
-    <ConfirmSheet
+    <ConfirmSubmissionSheet
       title={t('unblock.title', { name: block.name })}
       message={t('unblock.message')}
-      confirmButton={{
-        label: t('unblock.action'),
-        onPress: removal.run,
-        isDisabled: !isOnline,
-        isPending: removal.isPending,
-      }}
+      label={t('unblock.action')}
+      variant="primary"
+      submission={removal}
       dismissLabel={t('unblock.dismiss')}
-      errorMessage={removal.errorMessage}
       onClose={onClose}>
       <View className="-mx-4">
         <ItemRow
@@ -44,6 +40,6 @@ export function UnblockSheet({ block, timezone, onClose }: UnblockSheetProps) {
           subtitle={block.reason}
         />
       </View>
-    </ConfirmSheet>
+    </ConfirmSubmissionSheet>
   );
 }

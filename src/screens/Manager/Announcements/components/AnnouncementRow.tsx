@@ -1,19 +1,20 @@
-import type { Announcement, Membership } from '@soleira/domain';
+import type { Announcement } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ItemRow, Touchable, Typography } from '../../../../components/ui';
+import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
 import { capitalizeText, joinCaption } from '../../../../utils/text';
 
 interface AnnouncementRowProps {
   announcement: Announcement;
-  manager: Membership;
   onPress: () => void;
 }
 
-export function AnnouncementRow({ announcement, manager, onPress }: AnnouncementRowProps) {
+export function AnnouncementRow({ announcement, onPress }: AnnouncementRowProps) {
   const { t } = useTranslation('announcements');
-  const { formatDayAndTime } = useTimeFormatter(manager.timezone);
+  const { spaceKind, timezone } = useManagedSpace(announcement.spaceId);
+  const { formatDayAndTime } = useTimeFormatter(timezone);
   const { title, body, recipientCount, createdAt, deliveredAt } = announcement;
   const isDelivered = deliveredAt !== null;
 
@@ -27,7 +28,7 @@ export function AnnouncementRow({ announcement, manager, onPress }: Announcement
           subtitle={joinCaption(
             capitalizeText(formatDayAndTime(createdAt)),
             isDelivered
-              ? t(`recipients.${manager.spaceKind}`, { count: recipientCount })
+              ? t(`recipients.${spaceKind}`, { count: recipientCount })
               : t('stillSending')
           )}
         />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Door } from '@soleira/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,32 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { DoorIdentityFields } from './DoorIdentityFields';
 import { DoorLinks } from './DoorLinks';
 import { DoorToggle } from './DoorToggle';
+import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
-import {
-  Banner,
-  Button,
-  ConfirmSheet,
-  RowGroup,
-  SectionTitle,
-  showToast,
-  Typography,
-} from '../../../../components/ui';
+import { SubmitButton } from '../../../../components/SubmitButton';
+import { Button, RowGroup, SectionTitle, Typography } from '../../../../components/ui';
 import { useDoorArchival, useDoorForm } from '../../../../hooks/doors/useDoorForm';
-import { useIsResidential } from '../../../../hooks/doors/useIsResidential';
+import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useIsOnline } from '../../../../hooks/useConnectivity';
+import { useFormExit } from '../../../useFormExit';
 
 export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
   const { t } = useTranslation(['doors', 'common']);
-  const navigation = useNavigation();
+  const exitForm = useFormExit();
   const isOnline = useIsOnline();
-  const isResidential = useIsResidential(spaceId);
+  const { spaceKind } = useManagedSpace(spaceId);
   const [isConfirmingArchival, setIsConfirmingArchival] = useState(false);
 
   function closeForm(message: string) {
     setIsConfirmingArchival(false);
-    showToast(message);
-    if (navigation.isFocused()) navigation.goBack();
+    exitForm(message);
   }
 
   const { control, isDirty, submission } = useDoorForm(spaceId, door, () =>
@@ -43,15 +36,11 @@ export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
     <Page
       title={door?.name ?? t('add')}
       footer={
-        <>
-          <Banner tone="danger" message={submission.errorMessage} />
-          <Button
-            label={t('common:save')}
-            onPress={submission.run}
-            isDisabled={!isOnline || (door && !isDirty)}
-            isPending={submission.isPending}
-          />
-        </>
+        <SubmitButton
+          label={t('common:save')}
+          submission={submission}
+          isDisabled={door && !isDirty}
+        />
       }>
       {door && <DoorLinks door={door} />}
       <DoorIdentityFields spaceId={spaceId} control={control} />
@@ -60,7 +49,7 @@ export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
         <DoorToggle
           control={control}
           name="allowsSharing"
-          title={t(isResidential ? 'form.homeSharing' : 'form.sharing')}
+          title={t(`form.sharing.${spaceKind}`)}
           subtitle={t('form.sharingHint')}
         />
         <DoorToggle
@@ -85,17 +74,11 @@ export function DoorForm({ spaceId, door }: { spaceId: string; door?: Door }) {
       ) : null}
 
       {door && isConfirmingArchival && (
-        <ConfirmSheet
+        <ConfirmSubmissionSheet
           title={t('archive.title', { name: door.name })}
           message={t('archive.message')}
-          confirmButton={{
-            variant: 'danger',
-            label: t('archive.action'),
-            onPress: () => archival.run(door.id),
-            isDisabled: !isOnline,
-            isPending: archival.isPending,
-          }}
-          errorMessage={archival.errorMessage}
+          label={t('archive.action')}
+          submission={{ ...archival, run: () => archival.run(door.id) }}
           onClose={() => setIsConfirmingArchival(false)}
         />
       )}

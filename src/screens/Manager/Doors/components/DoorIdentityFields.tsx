@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DoorToggle } from './DoorToggle';
 import { FormTextInput, ItemRow, OptionSheet, RowGroup } from '../../../../components/ui';
-import { useIsResidential } from '../../../../hooks/doors/useIsResidential';
+import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useRooms } from '../../../../hooks/useSpaceData';
 
 interface DoorFieldsProps {
@@ -16,19 +16,19 @@ interface DoorFieldsProps {
 /** A door's name and, where the space has bookings, its room and whether it is an entrance. */
 export function DoorIdentityFields({ spaceId, control }: DoorFieldsProps) {
   const { t } = useTranslation('doors');
-  const isResidential = useIsResidential(spaceId);
+  const { spaceKind } = useManagedSpace(spaceId);
   return (
     <>
       <FormTextInput
         control={control}
         name="name"
         label={t('form.name')}
-        placeholder={t(isResidential ? 'form.homeNameExample' : 'form.nameExample')}
+        placeholder={t(`form.nameExample.${spaceKind}`)}
         invalidMessage={t('form.nameInvalid')}
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
       />
-      {!isResidential && <BookingFields spaceId={spaceId} control={control} />}
+      {spaceKind === 'coworking' && <BookingFields spaceId={spaceId} control={control} />}
     </>
   );
 }
@@ -41,6 +41,8 @@ function BookingFields({ spaceId, control }: DoorFieldsProps) {
   const [isChoosingRoom, setIsChoosingRoom] = useState(false);
   const findRoom = (roomId: string | null) => rooms.find(({ id }) => id === roomId);
   const room = findRoom(roomField.value);
+  const hasRooms = rooms.length > 0;
+  const noRoomText = t(hasRooms ? 'form.noRoom' : 'form.noRoomsYet');
 
   function selectRoom(roomId: string | null) {
     roomField.onChange(roomId);
@@ -52,8 +54,8 @@ function BookingFields({ spaceId, control }: DoorFieldsProps) {
       <RowGroup>
         <ItemRow
           title={t('form.room')}
-          subtitle={room ? t('form.roomHint', { name: room.name }) : t('form.noRoom')}
-          onPress={() => setIsChoosingRoom(true)}
+          subtitle={room ? t('form.roomHint', { name: room.name }) : noRoomText}
+          onPress={hasRooms ? () => setIsChoosingRoom(true) : undefined}
         />
         <DoorToggle
           control={control}

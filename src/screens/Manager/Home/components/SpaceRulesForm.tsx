@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { MAX_PHONE_LENGTH, type Space } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -6,18 +5,18 @@ import { BookableHoursField } from './BookableHoursField';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
 import { SubmitButton } from '../../../../components/SubmitButton';
-import { FormTextInput, showToast } from '../../../../components/ui';
+import { FormTextInput } from '../../../../components/ui';
 import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useSpaceRulesForm } from '../../../../hooks/manager/useSpaceRulesForm';
+import { useFormExit } from '../../../useFormExit';
 
 export function SpaceRulesForm({ title, space }: { title: string; space: Space }) {
   const { t } = useTranslation(['manager', 'common', 'errors']);
-  const navigation = useNavigation();
+  const exitForm = useFormExit();
   const { caption } = useManagedSpace(space.id);
-  const { control, isDirty, submission } = useSpaceRulesForm(space, () => {
-    showToast(t('rules.saved'));
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const { control, isDirty, submission } = useSpaceRulesForm(space, () =>
+    exitForm(t('rules.saved'))
+  );
 
   return (
     <Page

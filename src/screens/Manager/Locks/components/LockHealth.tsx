@@ -5,14 +5,15 @@ import { DetailRow } from './DetailRow';
 import { LockRow } from './LockRow';
 import { Banner, RowGroup } from '../../../../components/ui';
 import type { NamedLock } from '../../../../hooks/locks/useLocks';
+import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useNow } from '../../../../hooks/useNow';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
 import { capitalizeText } from '../../../../utils/text';
 
-export function LockHealth({ lock, timezone }: { lock: NamedLock; timezone: string }) {
+export function LockHealth({ lock }: { lock: NamedLock }) {
   const { t } = useTranslation('locks');
   const now = useNow();
-  const { formatDayAndTime } = useTimeFormatter(timezone);
+  const { formatDayAndTime } = useTimeFormatter(useManagedSpace(lock.spaceId).timezone);
   const missingReceiptCount = countMissingReceipts(lock);
   const lastContact =
     lock.lastSeenAt === null ? t('health.noContact') : formatDayAndTime(lock.lastSeenAt);

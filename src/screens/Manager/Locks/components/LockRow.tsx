@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, ItemRow } from '../../../../components/ui';
 import type { NamedLock } from '../../../../hooks/locks/useLocks';
+import { findLockIssue } from '../../../../utils/lockIssue';
 import { joinCaption } from '../../../../utils/text';
 
-const STATUS_TONES = {
+const TONES_BY_STATUS = {
   online: 'success',
   bluetooth_only: 'navy',
   offline: 'warning',
@@ -21,8 +22,7 @@ interface LockRowProps {
 
 export function LockRow({ lock, now, onPress }: LockRowProps) {
   const { t } = useTranslation('locks');
-  const isJammed = lock.setupCompletedAt !== null && lock.jammedAt !== null;
-  const status = isJammed ? 'jammed' : getLockStatus(lock, now);
+  const status = findLockIssue(lock, now) ?? getLockStatus(lock, now);
   return (
     <ItemRow
       icon="lock-closed-outline"
@@ -31,7 +31,7 @@ export function LockRow({ lock, now, onPress }: LockRowProps) {
         lock.doorId === null ? t('list.noDoor') : lock.serial,
         listPendingSettings(lock).length > 0 && t('list.pending')
       )}
-      trailing={<Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />}
+      trailing={<Badge tone={TONES_BY_STATUS[status]} label={t(`status.${status}`)} />}
       onPress={onPress}
     />
   );

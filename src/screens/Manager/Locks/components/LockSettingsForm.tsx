@@ -8,7 +8,9 @@ import { LockHealth } from './LockHealth';
 import { RemoveLockSheet } from './RemoveLockSheet';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
-import { Banner, Button, ItemRow, RowGroup, showToast } from '../../../../components/ui';
+import { SubmitButton } from '../../../../components/SubmitButton';
+import { Banner, Button, ItemRow, RowGroup } from '../../../../components/ui';
+import { showToast } from '../../../../utils/showToast';
 import { ROUTES } from '../../../../constants/routes';
 import { useCalibration } from '../../../../hooks/locks/useCalibration';
 import type { LockRemoval } from '../../../../hooks/locks/useLockRemoval';
@@ -20,11 +22,10 @@ import type { LockSession } from '../../../../services/lockSetup/lockSession';
 interface LockSettingsFormProps {
   session: LockSession;
   lock: NamedLock;
-  timezone: string;
   removal: LockRemoval;
 }
 
-export function LockSettingsForm({ session, lock, timezone, removal }: LockSettingsFormProps) {
+export function LockSettingsForm({ session, lock, removal }: LockSettingsFormProps) {
   const { id: lockId, spaceId, doorId } = lock;
   const { t } = useTranslation(['locks', 'common']);
   const navigation = useNavigation();
@@ -44,9 +45,9 @@ export function LockSettingsForm({ session, lock, timezone, removal }: LockSetti
       footer={
         <>
           <TestResult calibration={calibration} />
-          <Banner tone="danger" message={(isAwaitingLock ? delivery : submission).errorMessage} />
           {isAwaitingLock ? (
             <>
+              <Banner tone="danger" message={delivery.errorMessage} />
               <Banner
                 tone="warning"
                 icon="time-outline"
@@ -60,16 +61,15 @@ export function LockSettingsForm({ session, lock, timezone, removal }: LockSetti
               />
             </>
           ) : (
-            <Button
+            <SubmitButton
               label={t('common:save')}
-              onPress={() => submission.run(calibration.settings)}
-              isDisabled={!isOnline || !calibration.isDirty}
-              isPending={submission.isPending}
+              submission={{ ...submission, run: () => submission.run(calibration.settings) }}
+              isDisabled={!calibration.isDirty}
             />
           )}
         </>
       }>
-      <LockHealth lock={lock} timezone={timezone} />
+      <LockHealth lock={lock} />
       <CalibrationFields calibration={calibration} pendingSettings={pendingSettings} />
       <RowGroup>
         <ItemRow

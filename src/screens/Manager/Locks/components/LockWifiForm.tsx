@@ -1,21 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Lock } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { WifiFields } from './WifiFields';
+import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
-import { Banner, Button, showToast, Typography } from '../../../../components/ui';
+import { Banner, Button, Typography } from '../../../../components/ui';
 import { useLockSession } from '../../../../hooks/locks/useLockSession';
 import { useWifiForm } from '../../../../hooks/locks/useWifiForm';
+import { useFormExit } from '../../../useFormExit';
 
 export function LockWifiForm({ lock }: { lock: Lock }) {
   const { t } = useTranslation('locks');
-  const navigation = useNavigation();
-  const form = useWifiForm(useLockSession(), lock, (ssid) => {
-    showToast(t('wifi.connected', { ssid }));
-    navigation.goBack();
-  });
-  const { submission } = form;
+  const exitForm = useFormExit();
+  const form = useWifiForm(useLockSession(), lock, (ssid) =>
+    exitForm(t('wifi.connected', { ssid }))
+  );
+  const { isDirty, submission } = form;
 
   return (
     <Page
@@ -34,6 +34,7 @@ export function LockWifiForm({ lock }: { lock: Lock }) {
         {lock.wifiSsid === null ? t('wifi.message') : t('wifi.current', { ssid: lock.wifiSsid })}
       </Typography>
       <WifiFields form={form} />
+      <DiscardGuard isEnabled={isDirty && !submission.isPending} />
     </Page>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet } from '../../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
 import type { LockRemoval } from '../../../../hooks/locks/useLockRemoval';
 import type { NamedLock } from '../../../../hooks/locks/useLocks';
-import { useIsOnline } from '../../../../hooks/useConnectivity';
 
 interface RemoveLockSheetProps {
   lock: NamedLock;
@@ -13,20 +12,13 @@ interface RemoveLockSheetProps {
 
 export function RemoveLockSheet({ lock, removal: { submission }, onClose }: RemoveLockSheetProps) {
   const { t } = useTranslation('locks');
-  const isOnline = useIsOnline();
   const keyPrefix = lock.setupCompletedAt === null ? 'discard' : 'remove';
   return (
-    <ConfirmSheet
+    <ConfirmSubmissionSheet
       title={t(`${keyPrefix}.title`)}
       message={t(`${keyPrefix}.message`, { name: lock.name })}
-      confirmButton={{
-        variant: 'danger',
-        label: t(`${keyPrefix}.action`),
-        onPress: () => submission.run(lock),
-        isDisabled: !isOnline,
-        isPending: submission.isPending,
-      }}
-      errorMessage={submission.errorMessage}
+      label={t(`${keyPrefix}.action`)}
+      submission={{ ...submission, run: () => submission.run(lock) }}
       onClose={onClose}
     />
   );

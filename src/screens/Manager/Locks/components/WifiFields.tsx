@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressNote } from './ProgressNote';
-import { DiscardGuard } from '../../../../components/DiscardGuard';
 import {
   Banner,
   Chip,
@@ -15,7 +14,7 @@ import {
 import type { WifiForm } from '../../../../hooks/locks/useWifiForm';
 
 export function WifiFields({ form }: { form: WifiForm }) {
-  const { control, isDirty, scannedSsids, scan, submission } = form;
+  const { control, scannedSsids, scan, submission } = form;
   const { t } = useTranslation('locks');
   const { field: ssidField } = useController({ control, name: 'ssid' });
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
@@ -70,7 +69,6 @@ export function WifiFields({ form }: { form: WifiForm }) {
           />
         }
       />
-      <DiscardGuard isEnabled={isDirty && !submission.isPending} />
     </>
   );
 }

@@ -15,12 +15,14 @@ import { StepPage, type StepActions } from '../components/StepPage';
 export function DoorStep({ onDiscard, ...options }: DoorAssignmentOptions & StepActions) {
   const { t } = useTranslation(['locks', 'common']);
   const doors = useDoors(options.spaceId).data ?? [];
-  const { doorId, setDoorId, control, isDirty, submission } = useDoorAssignment(options);
+  const { doorId, setDoorId, control, submission } = useDoorAssignment(options);
   const [isChoosingDoor, setIsChoosingDoor] = useState(false);
 
-  const occupiedDoors = doors.filter(({ lockId }) => lockId !== null && lockId !== options.lockId);
-  const vacantDoors = doors.filter((door) => !occupiedDoors.includes(door));
-  const replacesLockId = occupiedDoors.find(({ id }) => id === doorId)?.lockId ?? undefined;
+  const doorsWithOtherLock = doors.filter(
+    ({ lockId }) => lockId !== null && lockId !== options.lockId
+  );
+  const availableDoors = doors.filter((door) => !doorsWithOtherLock.includes(door));
+  const replacesLockId = doorsWithOtherLock.find(({ id }) => id === doorId)?.lockId ?? undefined;
 
   return (
     <StepPage
@@ -52,8 +54,8 @@ export function DoorStep({ onDiscard, ...options }: DoorAssignmentOptions & Step
           title={t('door.title')}
           options={[
             { value: null, label: t('door.new') },
-            ...vacantDoors.map(({ id, name }) => ({ value: id, label: name })),
-            ...occupiedDoors.map(({ id, name }) => ({
+            ...availableDoors.map(({ id, name }) => ({ value: id, label: name })),
+            ...doorsWithOtherLock.map(({ id, name }) => ({
               value: id,
               label: t('replace.option', { name }),
             })),
@@ -63,7 +65,7 @@ export function DoorStep({ onDiscard, ...options }: DoorAssignmentOptions & Step
           onClose={() => setIsChoosingDoor(false)}
         />
       )}
-      <DiscardGuard isEnabled={isDirty && doorId === null} />
+      <DiscardGuard isEnabled texts={t('leave', { returnObjects: true })} />
     </StepPage>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Banner, Button } from '../../../../components/ui';
 import { useWifiForm } from '../../../../hooks/locks/useWifiForm';
 import type { LockTarget } from '../../../../services/lockSetup/lockConnection';
@@ -49,6 +50,7 @@ export function WifiStep({ session, lock, wifiSsid, onCompleted, onDiscard }: Wi
         <Banner tone="success" message={t('wifi.connected', { ssid: wifiSsid })} />
       )}
       <WifiFields form={form} />
+      <DiscardGuard isEnabled texts={t('leave', { returnObjects: true })} />
     </StepPage>
   );
 }

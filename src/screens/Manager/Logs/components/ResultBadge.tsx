@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, type Tone } from '../../../../components/ui';
 
-const RESULT_TONES: Record<AccessResult, Tone> = {
+const TONES_BY_RESULT: Record<AccessResult, Tone> = {
   opened: 'success',
   denied: 'danger',
   timeout: 'warning',
@@ -12,5 +12,5 @@ const RESULT_TONES: Record<AccessResult, Tone> = {
 
 export function ResultBadge({ result }: { result: AccessResult }) {
   const { t } = useTranslation('logs');
-  return <Badge tone={RESULT_TONES[result]} label={t(`access.result.${result}`)} />;
+  return <Badge tone={TONES_BY_RESULT[result]} label={t(`access.result.${result}`)} />;
 }

@@ -29,6 +29,7 @@ export function HoursInput<Values extends FieldValues, Output>({
       hint={joinCaption(minutes ? formatDuration(minutes) : null, hint)}
       invalidMessage={t('credits.invalidHours')}
       keyboardType="decimal-pad"
+      returnKeyType="done"
       maxLength={MAX_TEXT_LENGTH}
       selectTextOnFocus
     />

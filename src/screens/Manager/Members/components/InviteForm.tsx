@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { MAX_NAME_LENGTH, type Door } from '@soleira/domain';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,11 @@ import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
 import { PhoneInput } from '../../../../components/PhoneInput/PhoneInput';
 import { SubmitButton } from '../../../../components/SubmitButton';
-import { FormTextInput, LabeledField, showToast } from '../../../../components/ui';
+import { FormTextInput, LabeledField } from '../../../../components/ui';
+import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useInviteForm } from '../../../../hooks/members/useInviteForm';
-import { useSpaceKind } from '../../../../hooks/members/useSpaceKind';
 import type { StackParams } from '../../../../navigation/types';
+import { useFormExit } from '../../../useFormExit';
 
 interface InviteFormProps {
   params: StackParams['InviteMember'];
@@ -21,16 +21,14 @@ interface InviteFormProps {
 
 export function InviteForm({ params, doors }: InviteFormProps) {
   const { t } = useTranslation('members');
-  const navigation = useNavigation();
-  const spaceKind = useSpaceKind(params.spaceId);
-  const { form, submission } = useInviteForm(params, doors, () => {
-    showToast(t('invite.sent'));
-    navigation.goBack();
-  });
+  const exitForm = useFormExit();
+  const { spaceKind, caption } = useManagedSpace(params.spaceId);
+  const { form, submission } = useInviteForm(params, doors, () => exitForm(t('invite.sent')));
 
   return (
     <Page
       title={t(`${spaceKind}.inviteTitle`)}
+      subtitle={caption}
       footer={<SubmitButton label={t('invite.submit')} submission={submission} />}>
       <FormTextInput
         control={form.control}

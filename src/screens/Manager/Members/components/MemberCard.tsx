@@ -2,7 +2,7 @@ import { formatPhone, type Membership } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatusBadge } from './StatusBadge';
+import { MembershipStatusBadge } from './MembershipStatusBadge';
 import { Avatar, Badge, Card, Typography } from '../../../../components/ui';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
 
@@ -27,7 +27,7 @@ export function MemberCard({ membership }: { membership: Membership }) {
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <StatusBadge status={status} />
+        <MembershipStatusBadge status={status} />
         <Badge label={t('detail.addedOn', { date: formatTime(createdAt, 'dateWithYear') })} />
       </View>
     </Card>

@@ -8,15 +8,8 @@ import { AdjustmentSheet } from './AdjustmentSheet';
 import { AllowanceSheet } from './AllowanceSheet';
 import { CreditPlanToggle } from './CreditPlanToggle';
 import { Page } from '../../../../components/Page';
-import {
-  Banner,
-  Button,
-  Card,
-  ItemRow,
-  RowGroup,
-  showToast,
-  StatTile,
-} from '../../../../components/ui';
+import { Banner, Button, Card, ItemRow, RowGroup, StatTile } from '../../../../components/ui';
+import { showToast } from '../../../../utils/showToast';
 import { ROUTES } from '../../../../constants/routes';
 import { useAdjustmentForm } from '../../../../hooks/members/useCreditForms';
 import { useMembershipUpdate } from '../../../../hooks/members/useMembershipUpdate';
@@ -80,6 +73,7 @@ export function MemberCredits({ membership }: { membership: Membership }) {
               : t('allowance.none')
           }
           onPress={() => setActiveSheet('allowance')}
+          isDisabled={!isOnline}
         />
         <ItemRow
           icon="receipt-outline"

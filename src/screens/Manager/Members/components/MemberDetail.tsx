@@ -14,6 +14,7 @@ import { Page } from '../../../../components/Page';
 import { RevokeGrantSheet } from '../../../../components/RevokeGrantSheet';
 import { Banner, Button, IconButton, SectionTitle } from '../../../../components/ui';
 import { ROUTES } from '../../../../constants/routes';
+import { useIsOnline } from '../../../../hooks/useConnectivity';
 
 type ActiveSheet =
   | { name: 'rename' | 'role' }
@@ -25,6 +26,7 @@ export function MemberDetail({ membership }: { membership: Membership }) {
   const { spaceId, spaceKind, displayName, phone, role, status } = membership;
   const { t } = useTranslation('members');
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [activeSheet, setActiveSheet] = useState<ActiveSheet | null>(null);
   const closeSheet = () => setActiveSheet(null);
   const sheetProps = { membership, onClose: closeSheet };
@@ -40,6 +42,7 @@ export function MemberDetail({ membership }: { membership: Membership }) {
           <IconButton
             icon="create-outline"
             label={t('name.edit')}
+            isDisabled={!isOnline}
             onPress={() => setActiveSheet({ name: 'rename' })}
           />
         )
@@ -48,6 +51,7 @@ export function MemberDetail({ membership }: { membership: Membership }) {
         canInviteAgain && (
           <Button
             label={t('invite.again')}
+            isDisabled={!isOnline}
             onPress={() =>
               navigation.navigate(ROUTES.INVITE_MEMBER, { spaceId, displayName, phone })
             }
@@ -72,11 +76,13 @@ export function MemberDetail({ membership }: { membership: Membership }) {
             variant="secondary"
             className="mt-2"
             label={t(`statusChange.${toggledStatus}.action`)}
+            isDisabled={!isOnline}
             onPress={() => setActiveSheet({ name: 'status', status: toggledStatus })}
           />
           <Button
             variant="dangerTint"
             label={t(`${spaceKind}.remove`)}
+            isDisabled={!isOnline}
             onPress={() => setActiveSheet({ name: 'status', status: 'removed' })}
           />
         </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ItemRow, RowGroup } from '../../../../components/ui';
 import { ROUTES } from '../../../../constants/routes';
+import { useIsOnline } from '../../../../hooks/useConnectivity';
 import { useNow } from '../../../../hooks/useNow';
 
 interface MemberSettingRowsProps {
@@ -16,6 +17,7 @@ export function MemberSettingRows({ membership, onEditRole }: MemberSettingRowsP
   const { spaceId, userId, spaceKind, role, usesCredits } = membership;
   const { t } = useTranslation('members');
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const duration = formatDuration(getBalanceMinutes(membership, useNow()));
   const isRemoved = membership.status === 'removed';
   const creditsRoute = isRemoved ? ROUTES.CREDIT_STATEMENT : ROUTES.MEMBER_CREDITS;
@@ -27,6 +29,7 @@ export function MemberSettingRows({ membership, onEditRole }: MemberSettingRowsP
           icon="shield-checkmark-outline"
           title={t('role.title')}
           subtitle={t(`${spaceKind}.role.${role}`)}
+          isDisabled={!isOnline}
           onPress={onEditRole}
         />
       )}

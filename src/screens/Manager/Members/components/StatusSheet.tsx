@@ -1,10 +1,11 @@
 import type { Membership, MembershipStatus } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmSheet, showToast } from '../../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
+import { Banner } from '../../../../components/ui';
+import { showToast } from '../../../../utils/showToast';
 import { useAccount } from '../../../../context/AccountContext';
 import { useMembershipUpdate } from '../../../../hooks/members/useMembershipUpdate';
-import { useIsOnline } from '../../../../hooks/useConnectivity';
 
 interface StatusSheetProps {
   membership: Membership;
@@ -16,7 +17,6 @@ interface StatusSheetProps {
 export function StatusSheet({ membership, status, onClose }: StatusSheetProps) {
   const { displayName, spaceKind, userId } = membership;
   const { t } = useTranslation('members');
-  const isOnline = useIsOnline();
   const isOwnMembership = useAccount().userId === userId;
   const update = useMembershipUpdate(membership, () => {
     onClose();
@@ -24,19 +24,14 @@ export function StatusSheet({ membership, status, onClose }: StatusSheetProps) {
   });
 
   return (
-    <ConfirmSheet
+    <ConfirmSubmissionSheet
       title={t(`statusChange.${status}.title`, { displayName })}
       message={t(`${spaceKind}.statusEffect.${status}`)}
-      errorMessage={update.errorMessage}
-      confirmButton={{
-        label: t(`statusChange.${status}.confirm`),
-        variant: status === 'active' ? 'primary' : 'danger',
-        isDisabled: !isOnline,
-        isPending: update.isPending,
-        onPress: () => update.run({ status }),
-      }}
+      label={t(`statusChange.${status}.confirm`)}
+      variant={status === 'active' ? 'primary' : 'danger'}
+      submission={{ ...update, run: () => update.run({ status }) }}
       onClose={onClose}>
       {isOwnMembership && <Banner tone="warning" message={t('detail.ownAccessWarning')} />}
-    </ConfirmSheet>
+    </ConfirmSubmissionSheet>
   );
 }

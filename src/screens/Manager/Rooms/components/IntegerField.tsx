@@ -14,7 +14,7 @@ interface IntegerFieldProps {
   invalidMessage: string;
 }
 
-/** Shows the text as typed. Text that is not a number becomes NaN, which the schema refuses. */
+/** Shows the text as typed. Anything but digits becomes NaN, so `1.000` is refused, not read as 1. */
 export function IntegerField({ control, name, label, invalidMessage }: IntegerFieldProps) {
   const {
     field: { ref, value, onChange },
@@ -24,7 +24,7 @@ export function IntegerField({ control, name, label, invalidMessage }: IntegerFi
 
   function changeText(nextText: string) {
     setText(nextText);
-    onChange(nextText.trim() === '' ? NaN : Number(nextText));
+    onChange(/^\d+$/.test(nextText.trim()) ? Number(nextText) : NaN);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   MAX_CREDITS_PER_HOUR,
   MAX_NAME_LENGTH,
@@ -12,18 +11,20 @@ import { View } from 'react-native';
 import { ArchiveRoomSheet } from './ArchiveRoomSheet';
 import { CostPreview } from './CostPreview';
 import { IntegerField } from './IntegerField';
+import { MissingDoorBanner } from './MissingDoorBanner';
 import { ResourceField } from './ResourceField';
 import { RoomPhotoField } from './RoomPhotoField';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
 import { SubmitButton } from '../../../../components/SubmitButton';
-import { Button, FormTextInput, showToast } from '../../../../components/ui';
+import { Button, FormTextInput } from '../../../../components/ui';
 import { useRoomForm } from '../../../../hooks/managedRooms/useRoomForm';
 import { useIsOnline } from '../../../../hooks/useConnectivity';
+import { useFormExit } from '../../../useFormExit';
 
 export function RoomForm({ spaceId, room }: { spaceId: string; room?: Room }) {
   const { t } = useTranslation(['managedRooms', 'common']);
-  const navigation = useNavigation();
+  const exitForm = useFormExit();
   const isOnline = useIsOnline();
   const [isConfirmingArchival, setIsConfirmingArchival] = useState(false);
   const { control, photos, photoDraft, isDirty, submission } = useRoomForm(spaceId, room, () =>
@@ -32,8 +33,7 @@ export function RoomForm({ spaceId, room }: { spaceId: string; room?: Room }) {
 
   function closeForm(message: string) {
     setIsConfirmingArchival(false);
-    showToast(message);
-    if (navigation.isFocused()) navigation.goBack();
+    exitForm(message);
   }
 
   return (
@@ -46,6 +46,7 @@ export function RoomForm({ spaceId, room }: { spaceId: string; room?: Room }) {
           isDisabled={room && !isDirty}
         />
       }>
+      {room && <MissingDoorBanner room={room} />}
       <FormTextInput
         control={control}
         name="name"

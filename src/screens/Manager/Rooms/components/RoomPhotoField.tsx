@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PhotoSourceSheet } from '../../../../components/PhotoSourceSheet';
+import { PhotoSourceCard } from '../../../../components/PhotoSourceCard';
 import { StoredPhoto } from '../../../../components/StoredPhoto';
 import { Badge, Button, Card, IconButton, LabeledField } from '../../../../components/ui';
 import type { DraftPhoto, RoomPhotoDraft } from '../../../../services/roomPhotoDraft';
@@ -78,13 +78,7 @@ export function RoomPhotoField({ photos, draft, isDisabled }: RoomPhotoFieldProp
           isDisabled={isDisabled}
         />
       )}
-      {isPicking && (
-        <PhotoSourceSheet
-          title={t('photos.add')}
-          onPick={draft.addPhoto}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      {isPicking && <PhotoSourceCard onPick={draft.addPhoto} onClose={() => setIsPicking(false)} />}
     </LabeledField>
   );
 }

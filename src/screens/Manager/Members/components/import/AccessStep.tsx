@@ -1,5 +1,4 @@
 import type { Door, SpaceKind } from '@soleira/domain';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Page } from '../../../../../components/Page';
@@ -12,26 +11,22 @@ interface AccessStepProps {
   memberImport: MemberImport;
   doors: Door[];
   spaceKind: SpaceKind;
-  onBack: () => void;
 }
 
-export function AccessStep({ memberImport, doors, spaceKind, onBack }: AccessStepProps) {
-  const { form, submission, newCount, addedCount } = memberImport;
+export function AccessStep({ memberImport, doors, spaceKind }: AccessStepProps) {
+  const { submission, newCount, addedCount } = memberImport;
   const { t } = useTranslation('memberImport');
   const count = newCount - addedCount;
 
   return (
     <Page
       title={t('access.title')}
-      onBack={onBack}
       footer={<SubmitButton label={t('access.submit', { count })} submission={submission} />}>
       {addedCount > 0 && (
         <Banner tone="warning" message={t('access.interrupted', { addedCount, newCount })} />
       )}
       <Typography color="secondary">{t('access.message', { count })}</Typography>
-      <FormProvider {...form}>
-        <EnrollmentFields doors={doors} spaceKind={spaceKind} />
-      </FormProvider>
+      <EnrollmentFields doors={doors} spaceKind={spaceKind} />
     </Page>
   );
 }

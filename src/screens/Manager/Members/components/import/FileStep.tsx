@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DiscardGuard } from '../../../../../components/DiscardGuard';
 import { Page } from '../../../../../components/Page';
 import { SubmitButton } from '../../../../../components/SubmitButton';
 import {
@@ -11,6 +12,7 @@ import {
   SectionTitle,
   Typography,
 } from '../../../../../components/ui';
+import { useManagedSpace } from '../../../../../hooks/manager/useManagedSpace';
 import {
   useImportPreview,
   type ImportPreview,
@@ -20,18 +22,20 @@ const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
 
 interface FileStepProps {
   spaceId: string;
-  title: string;
+  isFormDirty: boolean;
   onPreview: (preview: ImportPreview) => void;
 }
 
-export function FileStep({ spaceId, title, onPreview }: FileStepProps) {
+export function FileStep({ spaceId, isFormDirty, onPreview }: FileStepProps) {
   const { t } = useTranslation('memberImport');
+  const { spaceKind, caption } = useManagedSpace(spaceId);
   const { fileCheck, sheetNames } = useImportPreview(spaceId, onPreview);
   const errorMessage = sheetNames ? undefined : fileCheck.errorMessage;
 
   return (
     <Page
-      title={title}
+      title={t(`title.${spaceKind}`)}
+      subtitle={caption}
       footer={
         <SubmitButton label={t('file.choose')} submission={{ ...fileCheck, errorMessage }} />
       }>
@@ -59,7 +63,7 @@ export function FileStep({ spaceId, title, onPreview }: FileStepProps) {
       </RowGroup>
       <Banner tone="navy" message={t('file.previewNotice')} />
 
-      {sheetNames && (
+      {sheetNames ? (
         <OptionSheet
           title={t('file.chooseSheet')}
           options={sheetNames.map((name) => ({ value: name, label: name }))}
@@ -67,6 +71,8 @@ export function FileStep({ spaceId, title, onPreview }: FileStepProps) {
           onChange={fileCheck.run}
           onClose={fileCheck.clearError}
         />
+      ) : (
+        <DiscardGuard isEnabled={isFormDirty} />
       )}
     </Page>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatPhone, type ImportRow } from '@soleira/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,20 +14,22 @@ import {
 } from '../../../../../components/ui';
 import { joinCaption } from '../../../../../utils/text';
 
-const STATUS_TONES = { new: 'success', existing: 'neutral', invalid: 'danger' } as const;
+const TONES_BY_STATUS = { new: 'success', existing: 'neutral', invalid: 'danger' } as const;
 
 interface ImportRowListProps extends Pick<
   ListLayoutProps<ImportRow>,
-  'title' | 'subtitle' | 'onBack' | 'listHeader' | 'footer'
+  'title' | 'subtitle' | 'listHeader' | 'footer'
 > {
   rows: ImportRow[];
 }
 
 export function ImportRowList({ rows, ...layoutProps }: ImportRowListProps) {
+  const navigation = useNavigation();
   const items = useMemo(() => rows.map((row) => ({ ...row, id: String(row.rowNumber) })), [rows]);
   return (
     <ListLayout
       {...layoutProps}
+      onBack={navigation.goBack}
       toolbar={<ConnectivityBanner />}
       items={items}
       renderItem={(row) => <ImportRowCard row={row} />}
@@ -42,7 +45,7 @@ function ImportRowCard({ row }: { row: ImportRow }) {
       <ItemRow
         title={displayName ?? t('row.noName')}
         subtitle={joinCaption(t('row.number', { rowNumber }), phone && formatPhone(phone))}
-        trailing={<Badge tone={STATUS_TONES[status]} label={t(`row.status.${status}`)} />}
+        trailing={<Badge tone={TONES_BY_STATUS[status]} label={t(`row.status.${status}`)} />}
       />
       {reason && (
         <Typography

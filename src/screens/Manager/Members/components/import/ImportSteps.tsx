@@ -1,48 +1,27 @@
 import type { Door } from '@soleira/domain';
 import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 
-import { AccessStep } from './AccessStep';
-import { PreviewStep } from './PreviewStep';
-import { ProgressStep } from './ProgressStep';
-import { SummaryStep } from './SummaryStep';
-import { DiscardGuard } from '../../../../../components/DiscardGuard';
+import { FileStep } from './FileStep';
+import { PreviewedFileSteps } from './PreviewedFileSteps';
 import type { ImportPreview } from '../../../../../hooks/members/useImportPreview';
-import { useMemberImport } from '../../../../../hooks/members/useMemberImport';
-import { useSpaceKind } from '../../../../../hooks/members/useSpaceKind';
+import { useImportForm } from '../../../../../hooks/members/useMemberImport';
 
-interface ImportStepsProps {
-  spaceId: string;
-  preview: ImportPreview;
-  doors: Door[];
-  onChangeFile: () => void;
-}
+/** Owns the form, so the doors and the credit plan are still there after choosing another file. */
+export function ImportSteps({ spaceId, doors }: { spaceId: string; doors: Door[] }) {
+  const form = useImportForm(doors);
+  const [preview, setPreview] = useState<ImportPreview | null>(null);
+  const { isDirty } = form.formState;
 
-/** Everything after a file was read: preview, access, progress and summary. */
-export function ImportSteps({ spaceId, preview, doors, onChangeFile }: ImportStepsProps) {
-  const spaceKind = useSpaceKind(spaceId);
-  const [isPreviewAccepted, setIsPreviewAccepted] = useState(false);
-  const memberImport = useMemberImport(spaceId, preview, doors);
-  const { addedCount, newCount, isComplete, submission } = memberImport;
-
-  if (isComplete) return <SummaryStep preview={preview} addedCount={addedCount} />;
-  if (submission.isPending) return <ProgressStep addedCount={addedCount} newCount={newCount} />;
+  if (!preview) return <FileStep spaceId={spaceId} isFormDirty={isDirty} onPreview={setPreview} />;
   return (
-    <>
-      {isPreviewAccepted ? (
-        <AccessStep
-          memberImport={memberImport}
-          doors={doors}
-          spaceKind={spaceKind}
-          onBack={() => setIsPreviewAccepted(false)}
-        />
-      ) : (
-        <PreviewStep
-          preview={preview}
-          onBack={onChangeFile}
-          onContinue={() => setIsPreviewAccepted(true)}
-        />
-      )}
-      <DiscardGuard isEnabled={newCount > 0} />
-    </>
+    <FormProvider {...form}>
+      <PreviewedFileSteps
+        spaceId={spaceId}
+        preview={preview}
+        doors={doors}
+        onChangeFile={() => setPreview(null)}
+      />
+    </FormProvider>
   );
 }

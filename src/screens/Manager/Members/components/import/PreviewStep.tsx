@@ -12,11 +12,15 @@ const STATUS_ORDER = ['invalid', 'new', 'existing'] as const;
 
 interface PreviewStepProps {
   preview: ImportPreview;
-  onBack: () => void;
+  onChangeFile: () => void;
   onContinue: () => void;
 }
 
-export function PreviewStep({ preview: { file, rows }, onBack, onContinue }: PreviewStepProps) {
+export function PreviewStep({
+  preview: { file, rows },
+  onChangeFile,
+  onContinue,
+}: PreviewStepProps) {
   const { t } = useTranslation(['memberImport', 'common']);
   const options = STATUS_ORDER.flatMap((value) => {
     const rowCount = countImportRows(rows, value);
@@ -30,7 +34,6 @@ export function PreviewStep({ preview: { file, rows }, onBack, onContinue }: Pre
     <ImportRowList
       title={t('preview.title')}
       subtitle={joinCaption(file.fileName, file.sheetName)}
-      onBack={onBack}
       rows={visibleRows}
       listHeader={
         <>
@@ -51,7 +54,7 @@ export function PreviewStep({ preview: { file, rows }, onBack, onContinue }: Pre
         newCount > 0 ? (
           <Button label={t('common:continue')} onPress={onContinue} />
         ) : (
-          <Button variant="secondary" label={t('preview.chooseAnother')} onPress={onBack} />
+          <Button variant="secondary" label={t('preview.chooseAnother')} onPress={onChangeFile} />
         )
       }
     />

@@ -33,7 +33,6 @@ export function SummaryStep({ preview: { file, rows }, addedCount }: SummaryStep
     <ImportRowList
       title={t('summary.title')}
       subtitle={file.fileName}
-      onBack={navigation.goBack}
       rows={skippedRows}
       listHeader={
         <>

@@ -1,6 +1,6 @@
 import { buildLock, HOUR_MS } from '@soleira/domain';
 
-import { findLockIssue } from './lockService';
+import { findLockIssue } from './lockIssue';
 
 const NOW = Date.parse('2027-03-01T12:00:00Z');
 const SILENT_SINCE = NOW - HOUR_MS;

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPhone, type Membership } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
-import { StatusBadge } from './StatusBadge';
+import { MembershipStatusBadge } from './MembershipStatusBadge';
 import { Avatar, Badge, Card, ItemRow } from '../../../../components/ui';
 import { ROUTES } from '../../../../constants/routes';
 
-export function MemberRow({ membership }: { membership: Membership }) {
+export function MembershipRow({ membership }: { membership: Membership }) {
   const { spaceId, userId, displayName, phone, role, status, spaceKind } = membership;
   const { t } = useTranslation('members');
   const navigation = useNavigation();
@@ -19,7 +19,7 @@ export function MemberRow({ membership }: { membership: Membership }) {
         leading={<Avatar name={displayName} />}
         title={displayName || t('deletedAccount')}
         subtitle={formatPhone(phone)}
-        trailing={status === 'active' ? roleBadge : <StatusBadge status={status} />}
+        trailing={status === 'active' ? roleBadge : <MembershipStatusBadge status={status} />}
         onPress={() => navigation.navigate(ROUTES.MEMBER_DETAIL, { spaceId, userId })}
       />
     </Card>

@@ -1,5 +1,0 @@
-import { useOwnMembership } from '../useOwnAccess';
-
-export function useIsResidential(spaceId: string): boolean {
-  return useOwnMembership(spaceId)?.spaceKind === 'residential';
-}
