@@ -1,9 +1,25 @@
+const { withAndroidManifest } = require('expo/config-plugins');
+
 const { ios: purposeStrings } = require('./src/locales/en/native.json');
 
 const APPLICATION_ID = 'app.soleira.mobile';
 const BRAND_COLOR = '#C2410C';
 const PAGE_COLOR = '#F2F3F5';
 const PRIVATE_IP_RANGES = ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16'];
+
+/**
+ * react-native-ble-plx declares the location permissions a second time, limited to Android 11.
+ * Google Play rejects a manifest that declares one permission with different limits.
+ */
+function withoutDuplicateLocationPermissions(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    manifestConfig.modResults.manifest['uses-permission-sdk-23'] = [
+      'android.permission.ACCESS_COARSE_LOCATION',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ].map((name) => ({ $: { 'android:name': name, 'tools:node': 'remove' } }));
+    return manifestConfig;
+  });
+}
 
 module.exports = {
   name: 'Soleira',
@@ -56,6 +72,7 @@ module.exports = {
         bluetoothAlwaysPermission: purposeStrings.NSBluetoothAlwaysUsageDescription,
       },
     ],
+    withoutDuplicateLocationPermissions,
     [
       'expo-location',
       {

@@ -12,7 +12,8 @@ beforeAll(() => {
   });
   const { ios, android } = JSON.parse(output.toString())._internal.modResults;
   infoPlist = ios.infoPlist;
-  androidPermissions = android.manifest.manifest['uses-permission']
+  androidPermissions = ['uses-permission', 'uses-permission-sdk-23']
+    .flatMap((tagName) => android.manifest.manifest[tagName])
     .map((element) => element.$)
     .filter((attributes) => attributes['tools:node'] !== 'remove');
 });
@@ -45,7 +46,7 @@ describe('the iOS configuration', () => {
 });
 
 describe('the Android configuration', () => {
-  it('requests only the permissions in use', () => {
+  it('requests only the permissions in use, each once', () => {
     const names = androidPermissions.map((attributes) =>
       attributes['android:name'].replace('android.permission.', '')
     );
