@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 import { logError } from '../utils/logError';
 
@@ -14,19 +15,32 @@ function isConnected(state: NetworkState): boolean {
 
 export const nativeNetwork: NetworkGateway = {
   watchConnection(listener) {
-    let needsInitialState = true;
-    const subscription = addNetworkStateListener((state) => {
-      needsInitialState = false;
-      listener(isConnected(state));
-    });
+    let isReadCurrent = false;
+
+    function readState(): void {
+      isReadCurrent = true;
+      getNetworkStateAsync().then((state) => {
+        if (isReadCurrent) listener(isConnected(state));
+      }, logError);
+    }
+
+    // Android reports no network while it blocks a background app, and no event ends the block.
+    const subscriptions = [
+      addNetworkStateListener((state) => {
+        if (AppState.currentState === 'background' && !isConnected(state)) return;
+        isReadCurrent = false;
+        listener(isConnected(state));
+      }),
+      AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') readState();
+      }),
+    ];
     // Android sends no event until the state changes.
-    getNetworkStateAsync().then((state) => {
-      if (needsInitialState) listener(isConnected(state));
-    }, logError);
+    readState();
 
     return () => {
-      needsInitialState = false;
-      subscription.remove();
+      isReadCurrent = false;
+      subscriptions.forEach((subscription) => subscription.remove());
     };
   },
 };

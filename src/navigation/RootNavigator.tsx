@@ -7,6 +7,7 @@ import { ROUTES } from '../constants/routes';
 import { AccountContext } from '../context/AccountContext';
 import { OpeningProvider } from '../context/OpeningProvider';
 import { useAccessStatus } from '../hooks/session/useAccessStatus';
+import { useListenerRecovery } from '../hooks/session/useListenerRecovery';
 import { useLocaleSync } from '../hooks/session/useLocaleSync';
 import { useSession } from '../hooks/session/useSession';
 import { useManagerMemberships } from '../hooks/useOwnAccess';
@@ -29,6 +30,7 @@ const signInScreens = (
 function AccountNavigator() {
   const { status } = useAccessStatus();
   const isManager = useManagerMemberships().length > 0;
+  useListenerRecovery();
   useLocaleSync();
 
   return (

@@ -24,5 +24,7 @@ export function watchConnectivity({
   return () => {
     stopWatchingNetwork();
     stopWatchingAuth();
+    // Android can mount the app again in the same process, with this Firestore instance.
+    if (!connectivity.getState().hasNetwork) enableNetwork(firestore).catch(logError);
   };
 }

@@ -8,9 +8,7 @@ export interface Connectivity {
   credentials: 'loading' | 'present' | 'missing';
 }
 
-export type ConnectivityStore = StoreApi<Connectivity>;
-
-export function createConnectivityStore(): ConnectivityStore {
+export function createConnectivityStore(): StoreApi<Connectivity> {
   return createStore<Connectivity>(() => ({
     hasNetwork: true,
     isServerReachable: true,

@@ -1,5 +1,5 @@
 import { booleanField, createEnumField, LOCALES } from '@soleira/domain';
-import { object, type InferType } from 'yup';
+import { object } from 'yup';
 
 import { createPersistedStore } from './persistedStore';
 import type { ScopedStorage } from './scopedStorage';
@@ -9,7 +9,6 @@ const deviceSettingsSchema = object({
   /** Null follows the phone's language. */
   locale: createEnumField(LOCALES).nullable(),
 });
-export type DeviceSettings = InferType<typeof deviceSettingsSchema>;
 
 export function createDeviceSettingsStore(deviceStorage: ScopedStorage) {
   return createPersistedStore(deviceStorage, {

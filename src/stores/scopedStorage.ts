@@ -60,6 +60,11 @@ export async function openScopedStorage(
     readValue,
     writeValue,
     deleteValues,
+    countCharacters: (keyPrefix: string) =>
+      listKeys(keyPrefix).reduce(
+        (total, key) => total + (entries.get(prefix + key)?.length ?? 0),
+        0
+      ),
     readSecret: (key: string) => secureStorage.readSecret(prefix + SECRET_MARKER_PREFIX + key),
 
     /** Secure storage cannot list its keys, so a marker entry records each one for erasure. */

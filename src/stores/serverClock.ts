@@ -3,8 +3,6 @@ import { number, object } from 'yup';
 import { createPersistedStore } from './persistedStore';
 import type { ScopedStorage } from './scopedStorage';
 
-export type ServerClock = ReturnType<typeof createServerClock>;
-
 /** The server's time, as an offset from the phone's clock, which may be wrong. */
 export function createServerClock(deviceStorage: ScopedStorage) {
   const store = createPersistedStore(deviceStorage, {

@@ -36,6 +36,21 @@ describe('corrupt saved data', () => {
   });
 });
 
+describe('an app that was closed offline', () => {
+  it('loads new keys when it is opened online in the same process', async () => {
+    const { phone, startApp, insertKey } = await createKeyScenario();
+    await startApp();
+    await phone.setState({ isAirplaneMode: true });
+    phone.stopApp();
+    await insertKey('Garage');
+    await phone.setState({ isAirplaneMode: false });
+
+    phone.startApp();
+
+    expect(await screen.findAllByText('Garage')).not.toHaveLength(0);
+  });
+});
+
 describe('a render error', () => {
   it('offers a restart that brings the keys back', async () => {
     // Rendering a key's end time reads the phone's time zone.

@@ -76,6 +76,22 @@ describe('slot grid', () => {
     expect(screen.queryByText(/Bruno/)).toBeNull();
   });
 
+  it('returns by itself when a suspended member is restored', async () => {
+    const { server, space, member, startPhone } = await createRoomScenarioAt('2027-03-01T21:40');
+    const membership = server.collections.memberships.doc(member.membership.id);
+    await startPhone();
+    await openRoom();
+    await screen.findByLabelText('22:30');
+    await membership.update({ status: 'suspended' });
+    // The emulator applies the rules to a listener only when its documents change.
+    await server.collections.spaces.doc(space.id).update({ receptionPhone: '+551133334444' });
+    await screen.findByText('Booking is paused');
+
+    await membership.update({ status: 'active' });
+
+    expect(await screen.findByLabelText('22:30')).toBeEnabled();
+  });
+
   it("offers only the weekday's bookable hours", async () => {
     const bookableHours = [{ weekday: 2, startMinute: 9 * 60, endMinute: 11 * 60 }];
     const { startPhone } = await createRoomScenarioAt('2027-03-02T07:00', {

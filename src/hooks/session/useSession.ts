@@ -6,12 +6,19 @@ import { useRuntime } from '../../context/RuntimeContext';
 import { signOutAccount, watchSession } from '../../services/sessionService';
 import type { Account } from '../../stores/account';
 import { useAction } from '../useAction';
+import { useCredentialStatus } from '../useConnectivity';
 
 /** Returns the signed-in account, and ends its session when the server revokes this device. */
 export function useSession(): Account | null {
   const runtime = useRuntime();
   const { account } = useStore(runtime.accountStore);
-  useEffect(() => (account ? watchSession(runtime, account) : undefined), [runtime, account]);
+  const lacksCredentials = useCredentialStatus() === 'missing';
+
+  useEffect(() => {
+    if (!account || lacksCredentials) return undefined;
+    return watchSession(runtime, account);
+  }, [runtime, account, lacksCredentials]);
+
   return account;
 }
 
