@@ -19,9 +19,10 @@ async function enterTuesdayNightSchedule() {
 
 async function startShareForm({ grantFields = {}, phoneState = {} } = {}) {
   const scenario = await createGuestScenario(grantFields);
-  await scenario.createPhone(phoneState).startAppAs(scenario.member);
+  const phone = scenario.createPhone(phoneState);
+  await phone.startAppAs(scenario.member);
   await openShareForm();
-  return scenario;
+  return { ...scenario, phone };
 }
 
 describe('Share key', () => {
@@ -63,6 +64,27 @@ describe('Share key', () => {
     await press('Choose from contacts');
 
     expect(await screen.findByText('We’ll text +55 31 98765-4321')).toBeVisible();
+  });
+
+  it('lets the user choose among several mobile numbers', async () => {
+    await startShareForm({ phoneState: { contactPhones: ['11 91234-5678', '31 98765-4321'] } });
+    await press('Choose from contacts');
+
+    await press('+55 31 98765-4321');
+
+    expect(await screen.findByText('We’ll text +55 31 98765-4321')).toBeVisible();
+  });
+
+  it('offers typing the number when the picked contact cannot be read', async () => {
+    const { phone } = await startShareForm();
+    jest
+      .spyOn(phone.gateways.contacts, 'pickContactPhones')
+      .mockRejectedValue(new Error('Contact not found'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    await press('Choose from contacts');
+
+    expect(await screen.findByText(/^Soleira can’t read this contact/)).toBeVisible();
   });
 
   it('offers typing the number when Contacts is denied', async () => {

@@ -36,5 +36,10 @@ export function useContactPicker(country: CountryCode, onPicked: (phone: string)
     if (savedPhones) applySavedPhones(savedPhones);
   });
 
-  return { picking, problem, clearProblem: () => setProblem(null), openSettings };
+  function clearProblem(): void {
+    setProblem(null);
+    picking.clearError();
+  }
+
+  return { picking, problem, clearProblem, openSettings };
 }

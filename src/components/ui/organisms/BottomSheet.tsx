@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '../../../theme/tokens';
 import { IconButton, SurfaceContext, Typography } from '../atoms';
 
-const ENTERING_ANIMATION = SlideInDown.duration(220);
+/** `SlideInDown` would end at a stale position if the sheet's height changed while it ran. */
+const ENTERING_ANIMATION = FadeInDown.duration(220);
 
 interface BottomSheetProps {
   title: string;
@@ -35,16 +36,23 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   function requestClose() {
     if (!isPending) onClose();
+  }
+
+  function handleBackdropPress() {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else requestClose();
   }
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={requestClose}>
       <Pressable
         accessible={false}
-        onPress={requestClose}
+        onPress={handleBackdropPress}
         className="absolute inset-0 bg-navy/50"
       />
       <KeyboardAvoidingView
@@ -56,6 +64,7 @@ export function BottomSheet({
           style={{ flexShrink: 1, flexGrow: hasOwnScrolling ? 1 : 0 }}>
           <SurfaceContext value="card">
             <View
+              onAccessibilityEscape={requestClose}
               className="shrink grow gap-3 rounded-t-sheet bg-card pt-4"
               style={{ paddingBottom: Math.max(insets.bottom, sizes.screen) }}>
               <View className="flex-row items-center gap-3 px-screen">

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet';
-import { Avatar, Button, Card, ConfirmSheet, IconButton } from '../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../components/ConfirmSubmissionSheet';
+import { PhotoSourceCard } from '../../../components/PhotoSourceCard';
+import { Avatar, Button, Card, IconButton } from '../../../components/ui';
 import { useProfilePhoto } from '../../../hooks/settings/useProfilePhoto';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { usePhotoUrl } from '../../../hooks/usePhotoUrl';
@@ -14,9 +15,9 @@ export function ProfilePhotoEditor({ user }: { user: User }) {
   const { t } = useTranslation('settings');
   const isOnline = useIsOnline();
   const imageUrl = usePhotoUrl(user.photoUrl, 'thumbnail');
-  const [activeSheet, setActiveSheet] = useState<'source' | 'removal' | null>(null);
-  const closeSheet = () => setActiveSheet(null);
-  const { uploadPhoto, removal } = useProfilePhoto(closeSheet);
+  const [activePrompt, setActivePrompt] = useState<'source' | 'removal' | null>(null);
+  const closePrompt = () => setActivePrompt(null);
+  const { uploadPhoto, removal } = useProfilePhoto(closePrompt);
 
   return (
     <>
@@ -28,7 +29,7 @@ export function ProfilePhotoEditor({ user }: { user: User }) {
             icon="camera-outline"
             label={t(imageUrl ? 'profile.changePhoto' : 'profile.addPhoto')}
             isDisabled={!isOnline}
-            onPress={() => setActiveSheet('source')}
+            onPress={() => setActivePrompt('source')}
             className="shrink"
           />
           {imageUrl !== null && (
@@ -38,29 +39,21 @@ export function ProfilePhotoEditor({ user }: { user: User }) {
               isDisabled={!isOnline}
               onPress={() => {
                 removal.clearError();
-                setActiveSheet('removal');
+                setActivePrompt('removal');
               }}
             />
           )}
         </View>
       </Card>
 
-      {activeSheet === 'source' && (
-        <PhotoSourceSheet title={t('profile.photo')} onPick={uploadPhoto} onClose={closeSheet} />
-      )}
-      {activeSheet === 'removal' && (
-        <ConfirmSheet
+      {activePrompt === 'source' && <PhotoSourceCard onPick={uploadPhoto} onClose={closePrompt} />}
+      {activePrompt === 'removal' && (
+        <ConfirmSubmissionSheet
           title={t('profile.removePhotoTitle')}
           message={t('profile.removePhotoMessage')}
-          confirmButton={{
-            variant: 'danger',
-            label: t('profile.removePhoto'),
-            onPress: removal.run,
-            isDisabled: !isOnline,
-            isPending: removal.isPending,
-          }}
-          errorMessage={removal.errorMessage}
-          onClose={closeSheet}
+          label={t('profile.removePhoto')}
+          submission={removal}
+          onClose={closePrompt}
         />
       )}
     </>

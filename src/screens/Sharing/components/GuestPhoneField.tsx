@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { PhoneInput } from '../../../components/PhoneInput/PhoneInput';
-import { Banner, Button, OptionSheet } from '../../../components/ui';
+import { Banner, Button, ItemRow, LabeledField, RowGroup } from '../../../components/ui';
 import { useContactPicker } from '../../../hooks/sharing/useContactPicker';
 import type { PhoneEntry } from '../../../utils/phoneEntry';
 
@@ -42,19 +42,30 @@ export function GuestPhoneField({ ref, value, onChange, showsError }: GuestPhone
         label={t('guest.pickContact')}
         onPress={picking.run}
       />
-      <Banner tone="danger" message={picking.errorMessage} />
+      {/* With limited access, iOS lets the user pick a contact that the app may not read. */}
+      {picking.error ? (
+        <Banner tone="danger" message={t('guest.contactUnreadable')} onPress={openSettings} />
+      ) : null}
       {problem?.reason === 'permission_denied' && (
         <Banner tone="warning" message={t('guest.contactsDenied')} onPress={openSettings} />
       )}
       {problem?.reason === 'no_mobile' && <Banner tone="danger" message={t('guest.noMobile')} />}
+      {/* Not a sheet: iOS cannot present a modal while the contact picker is closing. */}
       {problem?.reason === 'several_mobiles' && (
-        <OptionSheet
-          title={t('guest.chooseNumber')}
-          options={problem.phones.map((phone) => ({ value: phone, label: formatPhone(phone) }))}
-          value=""
-          onChange={setPhone}
-          onClose={clearProblem}
-        />
+        <LabeledField label={t('guest.chooseNumber')}>
+          <RowGroup>
+            {problem.phones.map((phone) => (
+              <ItemRow
+                key={phone}
+                title={formatPhone(phone)}
+                onPress={() => {
+                  clearProblem();
+                  setPhone(phone);
+                }}
+              />
+            ))}
+          </RowGroup>
+        </LabeledField>
       )}
     </>
   );
