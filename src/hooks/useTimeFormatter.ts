@@ -1,65 +1,12 @@
-import { tzOffset } from '@date-fns/tz';
-import {
-  DAY_MS,
-  formatClockRange,
-  formatInterval,
-  formatTime,
-  getLocalDay,
-  type TimeInterval,
-  type TimeStyle,
-} from '@soleira/domain';
-import { useTranslation } from 'react-i18next';
-
 import { useLocale } from './useLocale';
 import { useRuntime } from '../context/RuntimeContext';
-import { getTimezoneCity } from '../utils/getTimezoneCity';
-import { capitalizeText } from '../utils/text';
+import { createTimeFormatter, type TimeFormatter } from '../services/timeFormatter';
 
-const MAX_DAYS_WITHOUT_YEAR = 182;
+export function useTimeFormatter(timezone: string): TimeFormatter {
+  return createTimeFormatter(useRuntime(), useLocale(), timezone);
+}
 
-export type TimeFormatter = ReturnType<typeof useTimeFormatter>;
-
-/** Formats times in the user's language and in the space's `timezone`, whatever the phone's. */
-export function useTimeFormatter(timezone: string) {
-  const { t } = useTranslation();
-  const { clock, gateways } = useRuntime();
-  const options = { locale: useLocale(), timezone };
-  const zoneLabel = t('time.zone', { city: getTimezoneCity(timezone) });
-
-  /** `today`, `tomorrow`, `yesterday`, or the date in `style`. */
-  function formatDay(time: number, style: TimeStyle = 'date'): string {
-    const getDayStart = (instant: number) => getLocalDay(instant, timezone).startsAt;
-    const dayOffset = Math.round((getDayStart(time) - getDayStart(clock.getTime())) / DAY_MS);
-    if (dayOffset === 0) return t('time.today');
-    if (dayOffset === 1) return t('time.tomorrow');
-    if (dayOffset === -1) return t('time.yesterday');
-    return formatTime(
-      time,
-      Math.abs(dayOffset) > MAX_DAYS_WITHOUT_YEAR ? 'dateWithYear' : style,
-      options
-    );
-  }
-
-  /** Appends the zone's name to `text` when the phone's clock shows another time at `time`. */
-  function appendZoneLabel(text: string, time: number): string {
-    const date = new Date(time);
-    const matchesPhone = tzOffset(timezone, date) === tzOffset(gateways.system.getTimezone(), date);
-    return matchesPhone ? text : `${text} (${zoneLabel})`;
-  }
-
-  return {
-    zoneLabel,
-    appendZoneLabel,
-    formatDay: (time: number, style?: TimeStyle) => capitalizeText(formatDay(time, style)),
-    formatTime: (time: number, style: TimeStyle) => formatTime(time, style, options),
-    /** `14:00 – 15:30` */
-    formatClockRange: (interval: TimeInterval) =>
-      appendZoneLabel(formatClockRange(interval, options), interval.startsAt),
-    /** `Tue, 12 Jan · 14:00 – 15:30` */
-    formatInterval: (interval: TimeInterval) =>
-      appendZoneLabel(capitalizeText(formatInterval(interval, options)), interval.startsAt),
-    /** `today, 08:42`, for use inside a sentence; `capitalizeText` makes it a label. */
-    formatDayAndTime: (time: number) =>
-      appendZoneLabel(`${formatDay(time)}, ${formatTime(time, 'clock', options)}`, time),
-  };
+/** For times that belong to no single space, such as those in the Inbox. */
+export function usePhoneTimeFormatter(): TimeFormatter {
+  return useTimeFormatter(useRuntime().gateways.system.getTimezone());
 }

@@ -8,11 +8,14 @@ import { createI18n } from '../config/i18n';
 const SERVER_TIME = parseSaoPauloTime('2027-03-01T09:00');
 const BOOKING_START = parseSaoPauloTime('2027-03-02T10:00');
 
-async function scheduleReminders(bookingStarts, phoneTime = SERVER_TIME) {
+async function scheduleReminders(
+  bookingStarts,
+  { phoneTime = SERVER_TIME, phoneTimezone = 'America/Sao_Paulo' } = {}
+) {
   jest.spyOn(Date, 'now').mockReturnValue(phoneTime);
   const reminders = createFakeReminders();
   const runtime = {
-    gateways: { reminders },
+    gateways: { reminders, system: { getTimezone: () => phoneTimezone } },
     clock: { getTime: () => SERVER_TIME },
     i18n: await createI18n('en'),
   };
@@ -44,9 +47,19 @@ describe('scheduleBookingReminders', () => {
   });
 
   it("compensates for a phone's clock that is 5 minutes fast", async () => {
-    const [reminder] = await scheduleReminders([BOOKING_START], SERVER_TIME + 5 * MINUTE_MS);
+    const [reminder] = await scheduleReminders([BOOKING_START], {
+      phoneTime: SERVER_TIME + 5 * MINUTE_MS,
+    });
 
     expect(reminder.triggersAt).toBe(parseSaoPauloTime('2027-03-02T09:35'));
+  });
+
+  it("names the space's zone on a phone in another one", async () => {
+    const [reminder] = await scheduleReminders([BOOKING_START], {
+      phoneTimezone: 'America/Manaus',
+    });
+
+    expect(reminder.body).toBe('Ipê Room · Tue, 2 Mar · 10:00 – 11:00 (São Paulo time)');
   });
 
   it('skips a reminder whose time has passed', async () => {

@@ -1,6 +1,7 @@
-import { formatInterval, MINUTE_MS, type Booking, type Locale } from '@soleira/domain';
+import { MINUTE_MS, type Booking, type Locale } from '@soleira/domain';
 
 import type { Runtime } from './runtime';
+import { createTimeFormatter } from './timeFormatter';
 import { joinCaption } from '../utils/text';
 
 /** Android may deliver a reminder late, so it comes well ahead and states the booking's time. */
@@ -10,10 +11,11 @@ const MAX_REMINDER_COUNT = 64;
 
 /** Replaces the phone's reminders with one per booking. `bookings` is soonest first. */
 export function scheduleBookingReminders(
-  { gateways, clock, i18n }: Runtime,
+  runtime: Runtime,
   bookings: Booking[],
   locale: Locale
 ): Promise<void> {
+  const { gateways, clock, i18n } = runtime;
   const t = i18n.getFixedT(locale, 'bookings');
   const now = clock.getTime();
   const clockOffsetMs = now - Date.now();
@@ -27,7 +29,7 @@ export function scheduleBookingReminders(
       title: t('reminder.title'),
       body: joinCaption(
         booking.roomName,
-        formatInterval(booking, { locale, timezone: booking.timezone })
+        createTimeFormatter(runtime, locale, booking.timezone).formatInterval(booking)
       ),
       data: { topic: 'booking_confirmed', refId: booking.id, spaceId: booking.spaceId },
     }));

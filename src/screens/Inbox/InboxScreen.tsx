@@ -8,8 +8,8 @@ import { Banner, IconButton, SectionTitle } from '../../components/ui';
 import { useInbox, useMarkAllRead } from '../../hooks/inbox/useInbox';
 import { useInboxBadgeCount } from '../../hooks/inbox/useInboxBadgeCount';
 import { useNotificationOpener } from '../../hooks/inbox/useNotificationOpener';
-import { usePhoneTimeFormatter } from '../../hooks/inbox/usePhoneTimeFormatter';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
 
 export function InboxScreen() {
   const { t } = useTranslation(['inbox', 'common']);

@@ -7,8 +7,8 @@ import { LoadStatus } from '../../components/LoadStatus';
 import { Page } from '../../components/Page';
 import { Card, Typography } from '../../components/ui';
 import { useNotification } from '../../hooks/inbox/useInbox';
-import { usePhoneTimeFormatter } from '../../hooks/inbox/usePhoneTimeFormatter';
 import { useOwnMembership } from '../../hooks/useOwnAccess';
+import { usePhoneTimeFormatter } from '../../hooks/useTimeFormatter';
 import type { ScreenProps } from '../../navigation/types';
 import { capitalizeText, joinCaption } from '../../utils/text';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { TopicIcon } from './TopicIcon';
 import { Card, ItemRow, Touchable, Typography } from '../../../components/ui';
-import { usePhoneTimeFormatter } from '../../../hooks/inbox/usePhoneTimeFormatter';
+import { usePhoneTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { joinCaption } from '../../../utils/text';
 
 interface NotificationRowProps {

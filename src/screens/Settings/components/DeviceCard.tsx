@@ -2,9 +2,8 @@ import type { Device } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ItemRow } from '../../../components/ui';
-import { useRuntime } from '../../../context/RuntimeContext';
 import { useIsOnline } from '../../../hooks/useConnectivity';
-import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
+import { usePhoneTimeFormatter } from '../../../hooks/useTimeFormatter';
 
 interface DeviceCardProps {
   device: Device;
@@ -15,7 +14,7 @@ interface DeviceCardProps {
 export function DeviceCard({ device, onSignOut }: DeviceCardProps) {
   const { t } = useTranslation('settings');
   const isOnline = useIsOnline();
-  const { formatDayAndTime } = useTimeFormatter(useRuntime().gateways.system.getTimezone());
+  const { formatDayAndTime } = usePhoneTimeFormatter();
   const name = device.name || t('devices.unnamed');
 
   return (
