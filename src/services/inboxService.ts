@@ -1,4 +1,4 @@
-import { DomainError, notificationSchema, type Notification } from '@soleira/domain';
+import { notificationSchema, type Notification } from '@soleira/domain';
 import {
   doc,
   getDocsFromServer,
@@ -62,14 +62,12 @@ export async function markAllNotificationsRead(
   firestore: Firestore,
   userId: string
 ): Promise<void> {
-  const createError = () =>
-    new DomainError('server_unreachable', `Updating notifications exceeded ${WRITE_TIMEOUT_MS} ms`);
   let markedCount: number;
   do {
     markedCount = await withTimeout(
-      markBatchRead(firestore, userId),
+      'markBatchRead',
       WRITE_TIMEOUT_MS,
-      createError
+      markBatchRead(firestore, userId)
     );
   } while (markedCount === WRITE_BATCH_SIZE);
 }

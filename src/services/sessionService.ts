@@ -1,4 +1,4 @@
-import { DomainError, MAX_NAME_LENGTH, type CallableResponse } from '@soleira/domain';
+import { MAX_NAME_LENGTH, type CallableResponse } from '@soleira/domain';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 
@@ -13,10 +13,6 @@ const SIGN_IN_TIMEOUT_MS = 20_000;
 const SIGN_OUT_TIMEOUT_MS = 10_000;
 const FIRST_SNAPSHOT_TIMEOUT_MS = 6_000;
 
-export async function requestSignInCode(runtime: Runtime, phone: string): Promise<void> {
-  await runtime.api.callFunction('requestCode', { phone });
-}
-
 /** Starts the session if the response's status is `verified`. */
 export async function signInWithCode(
   runtime: Runtime,
@@ -28,13 +24,9 @@ export async function signInWithCode(
   if (response.status !== 'verified') return response;
 
   const { user } = await withTimeout(
-    signInWithCustomToken(runtime.auth, response.customToken),
+    'signInWithCustomToken',
     SIGN_IN_TIMEOUT_MS,
-    () =>
-      new DomainError(
-        'server_unreachable',
-        `signInWithCustomToken exceeded ${SIGN_IN_TIMEOUT_MS} ms`
-      )
+    signInWithCustomToken(runtime.auth, response.customToken)
   );
   await startSession(runtime, { userId: user.uid, deviceId: response.deviceId });
   return response;

@@ -1,4 +1,4 @@
-import { DomainError, userSchema, type Locale, type User } from '@soleira/domain';
+import { userSchema, type Locale, type User } from '@soleira/domain';
 import { doc, updateDoc, type Firestore } from 'firebase/firestore';
 
 import { withTimeout } from '../utils/withTimeout';
@@ -24,13 +24,6 @@ export function updateDisplayName(
   userId: string,
   displayName: string
 ): Promise<void> {
-  return withTimeout(
-    updateDoc(buildUserQuery(firestore, userId).reference, { displayName }),
-    WRITE_TIMEOUT_MS,
-    () =>
-      new DomainError(
-        'server_unreachable',
-        `Updating user ${userId} exceeded ${WRITE_TIMEOUT_MS} ms`
-      )
-  );
+  const { reference } = buildUserQuery(firestore, userId);
+  return withTimeout('updateDisplayName', WRITE_TIMEOUT_MS, updateDoc(reference, { displayName }));
 }

@@ -6,6 +6,8 @@ import {
   type RoomAvailability,
 } from '@soleira/domain';
 
+import { compareNames } from './text';
+
 export interface ListedRoom extends Room {
   /** Undefined while the slots load, and offline. */
   availability: RoomAvailability | undefined;
@@ -43,5 +45,5 @@ export function listCapacities(rooms: Room[]): number[] {
 
 export function listResources(rooms: Room[]): string[] {
   const resources = removeDuplicateResources(rooms.flatMap((room) => room.resources));
-  return resources.sort((first, second) => first.localeCompare(second));
+  return resources.sort(compareNames);
 }

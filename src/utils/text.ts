@@ -1,3 +1,6 @@
+/** On Hermes, `localeCompare` creates a native collator for every comparison. */
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -7,8 +10,10 @@ export function joinCaption(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+export function compareNames(first: string, second: string): number {
+  return NAME_COLLATOR.compare(first, second);
+}
+
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
-  return [...items].sort((first, second) =>
-    first.name.localeCompare(second.name, undefined, { numeric: true })
-  );
+  return [...items].sort((first, second) => compareNames(first.name, second.name));
 }

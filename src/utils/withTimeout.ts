@@ -1,11 +1,15 @@
-/** Rejects with the result of `createError` unless `promise` settles within `timeoutMs`. */
+import { DomainError } from '@soleira/domain';
+
+/** Rejects with `server_unreachable` unless the server's `response` settles within `timeoutMs`. */
 export function withTimeout<Value>(
-  promise: Promise<Value>,
+  operationName: string,
   timeoutMs: number,
-  createError: () => Error
+  response: Promise<Value>
 ): Promise<Value> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(createError()), timeoutMs);
-    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
+    const timer = setTimeout(() => {
+      reject(new DomainError('server_unreachable', `${operationName} exceeded ${timeoutMs} ms`));
+    }, timeoutMs);
+    response.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 }

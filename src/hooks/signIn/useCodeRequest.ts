@@ -1,16 +1,15 @@
 import { DomainError, RESEND_INTERVAL_MS } from '@soleira/domain';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { requestSignInCode } from '../../services/sessionService';
 import { useAction } from '../useAction';
 
 /** Calls `onSent` with the time, on the phone's clock, from which another code can be requested. */
 export function useCodeRequest(onSent: (phone: string, resendAt: number) => void) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
 
   return useAction(async (phone: string) => {
     try {
-      await requestSignInCode(runtime, phone);
+      await api.callFunction('requestCode', { phone });
       onSent(phone, Date.now() + RESEND_INTERVAL_MS);
     } catch (error) {
       const isThrottled = error instanceof DomainError && error.reason === 'resend_throttled';

@@ -47,11 +47,7 @@ export function createCallableClient({
     const callable = httpsCallable<unknown, Response>(functions, name, { timeout: timeoutMs });
     try {
       // The SDK's own timeout starts only after its token fetch, which can hang.
-      const response = await withTimeout(
-        callable(data),
-        timeoutMs,
-        () => new Error(`no response within ${timeoutMs} ms`)
-      );
+      const response = await withTimeout(name, timeoutMs, callable(data));
       return response.data;
     } catch (error) {
       throw toDomainError(name, error);
@@ -91,6 +87,7 @@ export function createCallableClient({
 }
 
 function toDomainError(name: CallableName, error: unknown): DomainError {
+  if (error instanceof DomainError) return error;
   if (error instanceof FunctionsError && typeof error.details === 'object') {
     const { reason, ...details }: ErrorDetails = { ...error.details };
     if (isErrorReason(reason)) return new DomainError(reason, error.message, details);

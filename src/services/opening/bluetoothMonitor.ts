@@ -16,7 +16,7 @@ export type BluetoothProblem =
   | 'location_undetermined'
   | 'location_denied'
   | 'location_off';
-export type BluetoothStatus = 'loading' | 'ready' | BluetoothProblem;
+type BluetoothStatus = 'loading' | 'ready' | BluetoothProblem;
 
 interface BluetoothConditions {
   bluetooth?: PermissionStatus;

@@ -2,24 +2,18 @@ import {
   getEffectiveStatus,
   getGrantDenialReason,
   hasGrantEndedRecently,
+  isBookerGrant,
   type Grant,
   type LockInfo,
 } from '@soleira/domain';
 
 import type { DetectedLock } from './detections';
+import { compareNames } from '../../utils/text';
 
 function isListed(grant: Grant, now: number): boolean {
   return grant.status === 'used'
     ? hasGrantEndedRecently(grant, now)
     : getEffectiveStatus(grant, now) === 'active';
-}
-
-function isOwnBookingKey(grant: Grant): boolean {
-  return grant.bookingId !== null && grant.sharedBy === null;
-}
-
-function compareNames(first: string, second: string): number {
-  return first === second ? 0 : first.localeCompare(second, undefined, { numeric: true });
 }
 
 /** By space; within a space, doors by name and then bookings by time. */
@@ -35,10 +29,9 @@ function compareKeys(first: Grant, second: Grant): number {
 /** The grants shown on Keys. Of the user's own bookings of a room, only the next one is listed. */
 export function listKeys(grants: Grant[], now: number): Grant[] {
   const keys = grants.filter((grant) => isListed(grant, now)).sort(compareKeys);
-  const bookingKeys = keys.filter(isOwnBookingKey);
+  const bookingKeys = keys.filter(isBookerGrant);
   return keys.filter(
-    (key) =>
-      !isOwnBookingKey(key) || key === bookingKeys.find(({ doorId }) => doorId === key.doorId)
+    (key) => !isBookerGrant(key) || key === bookingKeys.find(({ doorId }) => doorId === key.doorId)
   );
 }
 

@@ -29,8 +29,7 @@ function needsNewToken(token: OpenToken | undefined, grant: Grant, now: number):
 
 async function tryRefreshTokens({ sync, canSendCalls }: AttemptContext): Promise<boolean> {
   if (!canSendCalls()) return false;
-  const createError = () => new Error(`refreshTokens exceeded ${REFRESH_TIMEOUT_MS} ms`);
-  return withTimeout(sync.refreshTokens(), REFRESH_TIMEOUT_MS, createError).then(
+  return withTimeout('refreshTokens', REFRESH_TIMEOUT_MS, sync.refreshTokens()).then(
     canSendCalls,
     () => false
   );
