@@ -23,6 +23,7 @@ export function StoredPhoto({ photoUrl, size, className, accessibilityLabel }: S
         <Image
           source={url}
           recyclingKey={url}
+          accessible={accessibilityLabel !== undefined}
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}
         />

@@ -11,6 +11,11 @@ interface SpinnerProps {
 export function Spinner({ color = 'brand', size = 'small' }: SpinnerProps) {
   const { t } = useTranslation();
   return (
-    <ActivityIndicator aria-label={t('loading')} color={foregroundColors[color]} size={size} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('loading')}
+      color={foregroundColors[color]}
+      size={size}
+    />
   );
 }

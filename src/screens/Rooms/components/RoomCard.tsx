@@ -34,7 +34,11 @@ export const RoomCard = memo(function RoomCard({ room, membership, today }: Room
     <Touchable
       onPress={() => navigation.navigate(ROUTES.ROOM_DETAIL, { spaceId, roomId: room.id })}>
       <Card>
-        <StoredPhoto photoUrl={room.photoUrls[0]} size="full" className="aspect-[5/2] w-full" />
+        <StoredPhoto
+          photoUrl={room.photoUrls[0]}
+          size="thumbnail"
+          className="aspect-[5/2] w-full"
+        />
         <View className="gap-2 px-4 pb-4 pt-3.5">
           <View className="gap-0.5">
             <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
