@@ -7,11 +7,13 @@ export function useManagedSpace(spaceId: string) {
   const { clock, gateways } = useRuntime();
   const membership = useOwnMembership(spaceId);
   const timezone = membership?.timezone ?? gateways.system.getTimezone();
+  const spaceName = membership?.spaceName ?? '';
   const { appendZoneLabel } = useTimeFormatter(timezone);
   return {
     timezone,
+    spaceName,
     spaceKind: membership?.spaceKind ?? 'coworking',
-    /** The space's name, with its time zone if that differs from the phone's. */
-    caption: appendZoneLabel(membership?.spaceName ?? '', clock.getTime()),
+    /** For a screen with times: `spaceName`, with the time zone if it differs from the phone's. */
+    caption: appendZoneLabel(spaceName, clock.getTime()),
   };
 }

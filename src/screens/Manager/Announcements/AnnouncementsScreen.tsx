@@ -15,7 +15,7 @@ export function AnnouncementsScreen({ navigation, route }: ScreenProps<'Announce
   const { spaceId } = route.params;
   const { t } = useTranslation('announcements');
   const isOnline = useIsOnline();
-  const { caption } = useManagedSpace(spaceId);
+  const { spaceName } = useManagedSpace(spaceId);
   const announcements = useAnnouncements(spaceId);
   const [selectedAnnouncement, setSelectedAnnouncement] = useState<Announcement | null>(null);
 
@@ -23,7 +23,7 @@ export function AnnouncementsScreen({ navigation, route }: ScreenProps<'Announce
     <>
       <ListPage
         title={t('title')}
-        subtitle={caption}
+        subtitle={spaceName}
         list={announcements}
         emptyMessage={{
           icon: 'megaphone-outline',

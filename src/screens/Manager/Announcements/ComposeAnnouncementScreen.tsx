@@ -18,7 +18,7 @@ export function ComposeAnnouncementScreen({ route }: ScreenProps<'ComposeAnnounc
   const { t } = useTranslation('announcements');
   const exitForm = useFormExit();
   const isOnline = useIsOnline();
-  const { spaceKind, caption } = useManagedSpace(spaceId);
+  const { spaceKind, spaceName } = useManagedSpace(spaceId);
   const formatRecipients = (count: number) => t(`recipients.${spaceKind}`, { count });
 
   const { form, review, submission, confirmation, closeConfirmation } = useAnnouncementForm(
@@ -33,7 +33,7 @@ export function ComposeAnnouncementScreen({ route }: ScreenProps<'ComposeAnnounc
   return (
     <Page
       title={t('compose.title')}
-      subtitle={caption}
+      subtitle={spaceName}
       footer={
         <>
           <Banner tone="danger" message={review.errorMessage} />

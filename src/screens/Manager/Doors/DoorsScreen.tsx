@@ -13,7 +13,7 @@ import { joinCaption } from '../../../utils/text';
 export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('doors');
-  const { caption } = useManagedSpace(spaceId);
+  const { spaceName } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const doors = useDoors(spaceId);
   const rooms = useRooms(spaceId);
@@ -31,7 +31,7 @@ export function DoorsScreen({ route, navigation }: ScreenProps<'Doors'>) {
   return (
     <ListPage
       title={t('title')}
-      subtitle={caption}
+      subtitle={spaceName}
       list={doors}
       emptyMessage={{ icon: 'enter-outline', title: t('list.empty'), message: t('list.emptyHint') }}
       renderItem={(door) => (

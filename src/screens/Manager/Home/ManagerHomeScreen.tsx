@@ -11,6 +11,8 @@ export function ManagerHomeScreen() {
 
   return (
     <Page
+      // Another space starts scrolled to the top, where its lock alerts are.
+      key={membership.spaceId}
       title={membership.spaceName}
       headerAction={
         <SpaceSwitcher

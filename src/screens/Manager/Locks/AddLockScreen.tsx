@@ -6,12 +6,12 @@ import { RemovedLockPage } from './components/RemovedLockPage';
 import { RemoveLockSheet } from './components/RemoveLockSheet';
 import { PairedLockSteps } from './steps/PairedLockSteps';
 import { UnpairedLockSteps } from './steps/UnpairedLockSteps';
-import { showToast } from '../../../utils/showToast';
 import { ROUTES } from '../../../constants/routes';
 import { useLockRemoval } from '../../../hooks/locks/useLockRemoval';
 import { useLocks } from '../../../hooks/locks/useLocks';
 import { useLockSession } from '../../../hooks/locks/useLockSession';
 import type { ScreenProps } from '../../../navigation/types';
+import { showToast } from '../../../utils/showToast';
 
 /**
  * `doorId` preselects a door, whose current lock is replaced. `lockId` resumes an unfinished set-up

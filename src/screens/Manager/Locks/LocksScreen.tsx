@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../../navigation/types';
 export function LocksScreen({ route, navigation }: ScreenProps<'Locks'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('locks');
-  const { caption } = useManagedSpace(spaceId);
+  const { spaceName } = useManagedSpace(spaceId);
   const now = useNow();
   const locks = useLocks(spaceId);
   const navigateToLock = useLockNavigation();
@@ -21,7 +21,7 @@ export function LocksScreen({ route, navigation }: ScreenProps<'Locks'>) {
   return (
     <ListPage
       title={t('title')}
-      subtitle={caption}
+      subtitle={spaceName}
       list={locks}
       emptyMessage={{
         icon: 'lock-closed-outline',

@@ -18,7 +18,7 @@ const FILTERS: MemberFilter[] = ['current', 'managers', 'suspended', 'removed'];
 export function MembersScreen({ route, navigation }: ScreenProps<'Members'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation('members');
-  const { spaceKind, caption } = useManagedSpace(spaceId);
+  const { spaceKind, spaceName } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const [filter, setFilter] = useState<MemberFilter>('current');
   const [searchText, setSearchText] = useState('');
@@ -30,7 +30,7 @@ export function MembersScreen({ route, navigation }: ScreenProps<'Members'>) {
   return (
     <ListPage
       title={t(`${spaceKind}.title`)}
-      subtitle={caption}
+      subtitle={spaceName}
       toolbar={
         <>
           <SearchInput label={t('list.search')} value={searchText} onChange={setSearchText} />

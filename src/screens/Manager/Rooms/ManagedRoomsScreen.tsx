@@ -13,7 +13,7 @@ import { joinCaption } from '../../../utils/text';
 export function ManagedRoomsScreen({ route, navigation }: ScreenProps<'ManagedRooms'>) {
   const { spaceId } = route.params;
   const { t } = useTranslation(['managedRooms', 'rooms']);
-  const { caption } = useManagedSpace(spaceId);
+  const { spaceName } = useManagedSpace(spaceId);
   const isOnline = useIsOnline();
   const rooms = useRooms(spaceId);
   const doors = useDoors(spaceId).data;
@@ -21,7 +21,7 @@ export function ManagedRoomsScreen({ route, navigation }: ScreenProps<'ManagedRo
   return (
     <ListPage
       title={t('title')}
-      subtitle={caption}
+      subtitle={spaceName}
       list={rooms}
       emptyMessage={{
         icon: 'business-outline',

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
 import { Avatar, ItemRow } from '../../../../components/ui';
-import { showToast } from '../../../../utils/showToast';
 import { useManagerCancellation } from '../../../../hooks/agenda/useAgendaActions';
 import type { People } from '../../../../hooks/manager/usePeople';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
 import type { AgendaBooking } from '../../../../utils/agendaItems';
+import { showToast } from '../../../../utils/showToast';
 import { ReasonInput } from '../../components/ReasonInput';
 
 interface CancellationSheetProps {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
 import { ItemRow } from '../../../../components/ui';
-import { showToast } from '../../../../utils/showToast';
 import { useBlockRemoval } from '../../../../hooks/agenda/useAgendaActions';
 import { useLocale } from '../../../../hooks/useLocale';
 import type { AgendaBlock } from '../../../../utils/agendaItems';
+import { showToast } from '../../../../utils/showToast';
 import { formatLongInterval } from '../../../../utils/timeRanges';
 
 interface UnblockSheetProps {

@@ -10,7 +10,6 @@ import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { Page } from '../../../../components/Page';
 import { SubmitButton } from '../../../../components/SubmitButton';
 import { Banner, Button, ItemRow, RowGroup } from '../../../../components/ui';
-import { showToast } from '../../../../utils/showToast';
 import { ROUTES } from '../../../../constants/routes';
 import { useCalibration } from '../../../../hooks/locks/useCalibration';
 import type { LockRemoval } from '../../../../hooks/locks/useLockRemoval';
@@ -18,6 +17,7 @@ import type { NamedLock } from '../../../../hooks/locks/useLocks';
 import { useSettingsSubmission } from '../../../../hooks/locks/useSettingsSubmission';
 import { useIsOnline } from '../../../../hooks/useConnectivity';
 import type { LockSession } from '../../../../services/lockSetup/lockSession';
+import { showToast } from '../../../../utils/showToast';
 
 interface LockSettingsFormProps {
   session: LockSession;

@@ -22,13 +22,13 @@ interface InviteFormProps {
 export function InviteForm({ params, doors }: InviteFormProps) {
   const { t } = useTranslation('members');
   const exitForm = useFormExit();
-  const { spaceKind, caption } = useManagedSpace(params.spaceId);
+  const { spaceKind, spaceName } = useManagedSpace(params.spaceId);
   const { form, submission } = useInviteForm(params, doors, () => exitForm(t('invite.sent')));
 
   return (
     <Page
       title={t(`${spaceKind}.inviteTitle`)}
-      subtitle={caption}
+      subtitle={spaceName}
       footer={<SubmitButton label={t('invite.submit')} submission={submission} />}>
       <FormTextInput
         control={form.control}

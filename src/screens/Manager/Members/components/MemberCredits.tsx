@@ -9,13 +9,13 @@ import { AllowanceSheet } from './AllowanceSheet';
 import { CreditPlanToggle } from './CreditPlanToggle';
 import { Page } from '../../../../components/Page';
 import { Banner, Button, Card, ItemRow, RowGroup, StatTile } from '../../../../components/ui';
-import { showToast } from '../../../../utils/showToast';
 import { ROUTES } from '../../../../constants/routes';
 import { useAdjustmentForm } from '../../../../hooks/members/useCreditForms';
 import { useMembershipUpdate } from '../../../../hooks/members/useMembershipUpdate';
 import { useIsOnline } from '../../../../hooks/useConnectivity';
 import { useNow } from '../../../../hooks/useNow';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
+import { showToast } from '../../../../utils/showToast';
 
 export function MemberCredits({ membership }: { membership: Membership }) {
   const { spaceId, userId, monthlyAllowanceMinutes } = membership;

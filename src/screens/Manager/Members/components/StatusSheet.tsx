@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSubmissionSheet } from '../../../../components/ConfirmSubmissionSheet';
 import { Banner } from '../../../../components/ui';
-import { showToast } from '../../../../utils/showToast';
 import { useAccount } from '../../../../context/AccountContext';
 import { useMembershipUpdate } from '../../../../hooks/members/useMembershipUpdate';
+import { showToast } from '../../../../utils/showToast';
 
 interface StatusSheetProps {
   membership: Membership;

@@ -28,14 +28,14 @@ interface FileStepProps {
 
 export function FileStep({ spaceId, isFormDirty, onPreview }: FileStepProps) {
   const { t } = useTranslation('memberImport');
-  const { spaceKind, caption } = useManagedSpace(spaceId);
+  const { spaceKind, spaceName } = useManagedSpace(spaceId);
   const { fileCheck, sheetNames } = useImportPreview(spaceId, onPreview);
   const errorMessage = sheetNames ? undefined : fileCheck.errorMessage;
 
   return (
     <Page
       title={t(`title.${spaceKind}`)}
-      subtitle={caption}
+      subtitle={spaceName}
       footer={
         <SubmitButton label={t('file.choose')} submission={{ ...fileCheck, errorMessage }} />
       }>
