@@ -1,8 +1,10 @@
 import { DomainError } from '@soleira/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from './useErrorMessage';
 import { logError } from '../utils/logError';
+import { showToast } from '../utils/showToast';
 
 export interface Action<Arguments extends unknown[] = []> {
   /** Ignored while a previous run is pending. */
@@ -18,11 +20,20 @@ export interface Action<Arguments extends unknown[] = []> {
 export function useAction<Arguments extends unknown[]>(
   execute: (...parameters: Arguments) => Promise<unknown>
 ): Action<Arguments> {
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState<unknown>(null);
   // Two taps can arrive before the render that disables the button.
   const isRunning = useRef(false);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function runOnce(parameters: Arguments): Promise<void> {
     if (isRunning.current) return;
@@ -32,7 +43,11 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await execute(...parameters);
     } catch (actionError) {
-      if (!(actionError instanceof DomainError)) logError(actionError);
+      if (!(actionError instanceof DomainError)) {
+        logError(actionError);
+      } else if (!isMounted.current) {
+        showToast(t('lastActionFailed', { reason: getErrorMessage(actionError) }), 'error');
+      }
       setError(actionError);
     } finally {
       isRunning.current = false;

@@ -4,15 +4,12 @@ import {
   MAX_ROOMS_PER_SPACE,
   type Booking,
   type BookingSlot,
-  type CallableRequest,
-  type CallableResponse,
   type TimeInterval,
 } from '@soleira/domain';
 import { doc, limit, orderBy, query, Timestamp, where, type Firestore } from 'firebase/firestore';
 
 import { getCollection } from './backend/collections';
 import type { DocumentQuery, ListQuery } from './backend/liveSources';
-import type { Runtime } from './runtime';
 
 const MAX_CONFIRMED_BOOKINGS = 500;
 
@@ -93,36 +90,4 @@ export function buildPastBookingsQuery(firestore: Firestore, userId: string): Li
 
 export function buildBookingQuery(firestore: Firestore, bookingId: string): DocumentQuery<Booking> {
   return { reference: doc(getCollection(firestore, 'bookings'), bookingId) };
-}
-
-export async function createBooking(
-  { api }: Runtime,
-  request: Omit<CallableRequest<'createBooking'>, 'requestId'>
-): Promise<void> {
-  await api.callWithRequestId('createBooking', request);
-}
-
-export async function createWeeklyBookings(
-  { api }: Runtime,
-  request: Omit<CallableRequest<'createWeeklyBookings'>, 'requestId'>
-): Promise<void> {
-  await api.callWithRequestId('createWeeklyBookings', request);
-}
-
-export function cancelBooking(
-  { api }: Runtime,
-  request: CallableRequest<'cancelBooking'>
-): Promise<CallableResponse<'cancelBooking'>> {
-  return api.callFunction('cancelBooking', request);
-}
-
-export async function extendBooking(
-  { api }: Runtime,
-  request: CallableRequest<'extendBooking'>
-): Promise<void> {
-  await api.callFunction('extendBooking', request);
-}
-
-export async function endBooking({ api }: Runtime, bookingId: string): Promise<void> {
-  await api.callFunction('endBooking', { bookingId });
 }

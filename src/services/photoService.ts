@@ -29,12 +29,12 @@ export async function createPhotoUpload(
   image: PickedImage
 ): Promise<PhotoUpload> {
   // Sequential, because each encoding holds the decoded original in memory.
-  const fullBase64 = await compressImage(photos, image, 'full');
-  const thumbnailBase64 = await compressImage(photos, image, 'thumbnail');
+  const fullBase64 = await encodeWithinLimit(photos, image, 'full');
+  const thumbnailBase64 = await encodeWithinLimit(photos, image, 'thumbnail');
   return { fullBase64, thumbnailBase64 };
 }
 
-async function compressImage(
+async function encodeWithinLimit(
   photos: PhotosGateway,
   image: PickedImage,
   size: PhotoSize

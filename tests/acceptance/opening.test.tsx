@@ -6,7 +6,7 @@ import { getFunctionsUrl } from '../../dev/emulatorConfig';
 import { postSyncRequest } from '../../dev/lockSimulator/syncLoop';
 import { registerCleanup } from '../support/cleanup';
 import { createKeyScenario, pressOpenInKeyDetail } from '../support/keyScenario';
-import { press, waitForDocuments } from '../support/testPhone';
+import { press, setSwitch, waitForDocuments } from '../support/testPhone';
 
 /** Calls both functions once, so that the start of their processes is not part of the 8 s. */
 async function startInternetChannel({ phone, simulator }) {
@@ -19,8 +19,7 @@ async function startInternetChannel({ phone, simulator }) {
 
 async function enableConfirmation() {
   await press('Settings', 'tab');
-  const toggle = await screen.findByLabelText('Confirm each opening');
-  await act(async () => fireEvent(toggle, 'valueChange', true));
+  await setSwitch('Confirm each opening', true);
   await press('Keys', 'tab');
 }
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { SETTINGS_URL } from '../../dev/fakes/fakeSystem';
 import { insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { createPhotoUpload } from '../../dev/fixtures/photos';
-import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
+import { createTestPhone, emulator, enterText, press, setSwitch } from '../support/testPhone';
 
 async function openSettings(phoneState = {}) {
   const member = await insertMember(emulator, await insertSpace(emulator));
@@ -76,22 +76,15 @@ describe('language', () => {
 });
 
 describe('"Confirm each opening"', () => {
-  const findSwitch = () => screen.findByLabelText('Confirm each opening');
-
   /** `toBeChecked` does not support Android's native switch, whose prop is named `on`. */
   async function readSwitchValue() {
-    const { props } = await findSwitch();
+    const { props } = await screen.findByLabelText('Confirm each opening');
     return props.value ?? props.on;
-  }
-
-  async function setSwitch(value) {
-    const control = await findSwitch();
-    await act(async () => fireEvent(control, 'valueChange', value));
   }
 
   it('stays on after a restart', async () => {
     const { phone } = await openSettings();
-    await setSwitch(true);
+    await setSwitch('Confirm each opening', true);
 
     phone.startApp();
     await press('Settings', 'tab');
@@ -101,19 +94,19 @@ describe('"Confirm each opening"', () => {
 
   it('turns off after the check succeeds', async () => {
     await openSettings();
-    await setSwitch(true);
+    await setSwitch('Confirm each opening', true);
 
-    await setSwitch(false);
+    await setSwitch('Confirm each opening', false);
 
     expect(await readSwitchValue()).toBe(false);
   });
 
   it.each(['cancelled', 'failed'])('stays on when the check is %s', async (biometricResult) => {
     const { phone } = await openSettings();
-    await setSwitch(true);
+    await setSwitch('Confirm each opening', true);
     await phone.setState({ biometricResult });
 
-    await setSwitch(false);
+    await setSwitch('Confirm each opening', false);
 
     expect(await readSwitchValue()).toBe(true);
   });
@@ -121,7 +114,7 @@ describe('"Confirm each opening"', () => {
   it('asks for a screen lock on a phone that has none', async () => {
     await openSettings({ biometricResult: 'unavailable' });
 
-    await setSwitch(true);
+    await setSwitch('Confirm each opening', true);
 
     expect(screen.getByText(/This phone has no screen lock/)).toBeVisible();
     expect(await readSwitchValue()).toBe(false);

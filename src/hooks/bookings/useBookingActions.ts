@@ -1,22 +1,21 @@
 import type { Booking } from '@soleira/domain';
 
 import { useRuntime } from '../../context/RuntimeContext';
-import { cancelBooking, endBooking } from '../../services/bookingService';
 import { shareCalendarFile } from '../../services/calendarService';
 import { useAction, type Action } from '../useAction';
 
 export function useBookingCancellation(bookingId: string, onCancelled: () => void): Action {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   return useAction(async () => {
-    await cancelBooking(runtime, { bookingId });
+    await api.callFunction('cancelBooking', { bookingId });
     onCancelled();
   });
 }
 
 export function useEarlyEnd(bookingId: string, onEnded: () => void): Action {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   return useAction(async () => {
-    await endBooking(runtime, bookingId);
+    await api.callFunction('endBooking', { bookingId });
     onEnded();
   });
 }

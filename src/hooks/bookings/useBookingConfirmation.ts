@@ -3,14 +3,13 @@ import type { DomainError, TimeInterval } from '@soleira/domain';
 import { useFrozenValue } from './useFrozenValue';
 import { useOwnBookingCheck } from './useOwnBookings';
 import { useRuntime } from '../../context/RuntimeContext';
-import { createBooking } from '../../services/bookingService';
 import { buildCreditQuote } from '../../utils/creditQuote';
-import type { BookableRoom } from '../rooms/useBookableRoom';
+import type { RoomWithRules } from '../rooms/useRoomWithRules';
 import { useAction } from '../useAction';
 import { useNow } from '../useNow';
 
 export interface BookingConfirmationOptions {
-  bookableRoom: BookableRoom;
+  roomWithRules: RoomWithRules;
   interval: TimeInterval;
   /** Why `interval` can no longer be booked, according to the live grid. */
   violation: DomainError | null;
@@ -18,18 +17,18 @@ export interface BookingConfirmationOptions {
 }
 
 export function useBookingConfirmation({
-  bookableRoom: { room, membership },
+  roomWithRules: { room, membership },
   interval,
   violation,
   onBooked,
 }: BookingConfirmationOptions) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const now = useNow();
   const hasOwnBooking = useOwnBookingCheck(room.id);
 
   const submission = useAction(async () => {
     const { startsAt, endsAt } = interval;
-    await createBooking(runtime, { roomId: room.id, startsAt, endsAt });
+    await api.callWithRequestId('createBooking', { roomId: room.id, startsAt, endsAt });
     onBooked();
   });
 

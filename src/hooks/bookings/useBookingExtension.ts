@@ -3,20 +3,19 @@ import { useMemo, useState } from 'react';
 
 import { useFrozenValue } from './useFrozenValue';
 import { useRuntime } from '../../context/RuntimeContext';
-import { extendBooking } from '../../services/bookingService';
 import { buildCreditQuote } from '../../utils/creditQuote';
 import { getLongestBooking } from '../../utils/slotGrid';
-import type { BookableRoom } from '../rooms/useBookableRoom';
 import { useCurrentSlotStart } from '../rooms/useCurrentSlotStart';
+import type { RoomWithRules } from '../rooms/useRoomWithRules';
 import { useTakenSlots } from '../rooms/useTakenSlots';
 import { useAction } from '../useAction';
 
 export function useBookingExtension(
-  { room, space, membership }: BookableRoom,
+  { room, space, membership }: RoomWithRules,
   booking: Booking,
   onExtended: () => void
 ) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const now = useCurrentSlotStart(space.timezone);
   const takenSlots = useTakenSlots(room, getLongestBooking(booking.startsAt));
   const [initialEnd] = useState(booking.endsAt);
@@ -30,7 +29,7 @@ export function useBookingExtension(
   const addedInterval = { startsAt: booking.endsAt, endsAt };
 
   const submission = useAction(async () => {
-    await extendBooking(runtime, { bookingId: booking.id, endsAt });
+    await api.callFunction('extendBooking', { bookingId: booking.id, endsAt });
     onExtended();
   });
 

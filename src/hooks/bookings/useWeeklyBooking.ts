@@ -10,10 +10,9 @@ import { useMemo, useState } from 'react';
 import { useFrozenValue } from './useFrozenValue';
 import { useOwnBookingCheck } from './useOwnBookings';
 import { useRuntime } from '../../context/RuntimeContext';
-import { createWeeklyBookings } from '../../services/bookingService';
 import { buildCreditQuote } from '../../utils/creditQuote';
-import type { BookableRoom } from '../rooms/useBookableRoom';
 import { useCurrentSlotStart } from '../rooms/useCurrentSlotStart';
+import type { RoomWithRules } from '../rooms/useRoomWithRules';
 import { useTakenSlots } from '../rooms/useTakenSlots';
 import { useAction } from '../useAction';
 
@@ -24,11 +23,11 @@ export interface OccurrencePreview extends WeeklyOccurrence {
 }
 
 export function useWeeklyBooking(
-  { room, space, membership }: BookableRoom,
+  { room, space, membership }: RoomWithRules,
   { startsAt, endsAt }: TimeInterval,
   onBooked: (bookingCount: number) => void
 ) {
-  const runtime = useRuntime();
+  const { api } = useRuntime();
   const now = useCurrentSlotStart(space.timezone);
   const hasOwnBooking = useOwnBookingCheck(room.id);
   const [skippedOffsets, setSkippedOffsets] = useState<number[]>([]);
@@ -52,7 +51,12 @@ export function useWeeklyBooking(
 
   const submission = useAction(async () => {
     const weekOffsets = selectedOccurrences.map(({ weekOffset }) => weekOffset);
-    await createWeeklyBookings(runtime, { roomId: room.id, startsAt, endsAt, weekOffsets });
+    await api.callWithRequestId('createWeeklyBookings', {
+      roomId: room.id,
+      startsAt,
+      endsAt,
+      weekOffsets,
+    });
     onBooked(weekOffsets.length);
   });
 

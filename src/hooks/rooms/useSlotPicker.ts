@@ -8,8 +8,8 @@ import {
 } from '@soleira/domain';
 import { useCallback, useMemo, useState } from 'react';
 
-import type { BookableRoom } from './useBookableRoom';
 import { useCurrentSlotStart } from './useCurrentSlotStart';
+import type { RoomWithRules } from './useRoomWithRules';
 import { useTakenSlots } from './useTakenSlots';
 import { findFirstBookableDay, getLongestBooking, listGridSlots } from '../../utils/slotGrid';
 import { areSlotsFree, toggleSlot, type SlotSelection } from '../../utils/slotSelection';
@@ -17,7 +17,7 @@ import { areSlotsFree, toggleSlot, type SlotSelection } from '../../utils/slotSe
 export type SlotPicker = ReturnType<typeof useSlotPicker>;
 
 /** The slots of `day`, and those of the next day that a booking starting on `day` can reach. */
-function useGridSlots({ room, space }: BookableRoom, day: TimeInterval, now: number) {
+function useGridSlots({ room, space }: RoomWithRules, day: TimeInterval, now: number) {
   const { startsAt, endsAt } = day;
   const takenSlots = useTakenSlots(room, { startsAt, endsAt: getLongestBooking(endsAt).endsAt });
   const takenSlotStarts = takenSlots.data;
@@ -30,8 +30,8 @@ function useGridSlots({ room, space }: BookableRoom, day: TimeInterval, now: num
   return { ...takenSlots, data };
 }
 
-export function useSlotPicker(bookableRoom: BookableRoom) {
-  const { space } = bookableRoom;
+export function useSlotPicker(roomWithRules: RoomWithRules) {
+  const { space } = roomWithRules;
   const now = useCurrentSlotStart(space.timezone);
   const days = useMemo(() => listBookingDays(now, space.timezone), [now, space.timezone]);
   const today = useMemo(() => getLocalDay(now, space.timezone), [now, space.timezone]);
@@ -39,7 +39,7 @@ export function useSlotPicker(bookableRoom: BookableRoom) {
   const [chosenSlots, setChosenSlots] = useState<SlotSelection | null>(null);
 
   const day = chosenDay.endsAt > now ? chosenDay : today;
-  const grid = useGridSlots(bookableRoom, day, now);
+  const grid = useGridSlots(roomWithRules, day, now);
   const slots = grid.data ?? [];
   const freeSlotStarts = new Set(
     slots.filter((slot) => !slot.isTaken).map((slot) => slot.startsAt)

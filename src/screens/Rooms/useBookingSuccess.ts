@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
+import { showToast } from '../../utils/showToast';
 
 /** Returns a function that confirms new bookings and replaces the booking flow with My Bookings. */
 export function useBookingSuccess(): (bookingCount: number) => void {

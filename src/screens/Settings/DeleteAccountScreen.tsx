@@ -10,11 +10,11 @@ import {
   ConfirmSheet,
   ItemRow,
   RowGroup,
-  showToast,
   Typography,
 } from '../../components/ui';
 import { useAccountDeletion } from '../../hooks/settings/useAccountDeletion';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { showToast } from '../../utils/showToast';
 
 const CONSEQUENCES = [
   { name: 'keys', icon: 'key-outline' },

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ShareForm } from './components/ShareForm';
 import { LoadStatus } from '../../components/LoadStatus';
 import { Page } from '../../components/Page';
-import { showToast, StatusMessage } from '../../components/ui';
+import { StatusMessage } from '../../components/ui';
 import { ROUTES } from '../../constants/routes';
 import { useSharePlanner } from '../../hooks/sharing/useSharePlanner';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../utils/showToast';
 
 export function ShareKeyScreen({ route, navigation }: ScreenProps<'ShareKey'>) {
   const { spaceId, doorId } = route.params;

@@ -3,29 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInIntro } from './components/SignInIntro';
 import { ConnectivityBanner } from '../../components/ConnectivityBanner';
-import { Banner, Button, FormTextInput, ScrollLayout } from '../../components/ui';
-import { useIsOnline } from '../../hooks/useConnectivity';
+import { SubmitButton } from '../../components/SubmitButton';
+import { FormTextInput, ScrollLayout } from '../../components/ui';
 import { useDisplayNameForm } from '../../hooks/useDisplayNameForm';
 
 export function NameEntryScreen() {
   const { t } = useTranslation(['signIn', 'common']);
-  const isOnline = useIsOnline();
   const { form, submission } = useDisplayNameForm('');
 
   return (
     <ScrollLayout
       toolbar={<ConnectivityBanner />}
-      footer={
-        <>
-          <Banner tone="danger" message={submission.errorMessage} />
-          <Button
-            label={t('common:continue')}
-            onPress={submission.run}
-            isDisabled={!isOnline}
-            isPending={submission.isPending}
-          />
-        </>
-      }>
+      footer={<SubmitButton label={t('common:continue')} submission={submission} />}>
       <SignInIntro title={t('name.title')} message={t('name.message')} />
       <FormTextInput
         control={form.control}

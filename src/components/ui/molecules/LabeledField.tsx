@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Typography, useAnnouncement } from '../atoms';
 
-export interface LabeledFieldProps {
+interface LabeledFieldProps {
   label: string;
   hint?: string;
   errorMessage?: string;

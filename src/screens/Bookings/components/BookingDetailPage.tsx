@@ -19,7 +19,7 @@ import { ExtendBookingSheet } from './ExtendBookingSheet';
 import { Page } from '../../../components/Page';
 import { Banner, Button } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
-import { useBookableRoom } from '../../../hooks/rooms/useBookableRoom';
+import { useRoomWithRules } from '../../../hooks/rooms/useRoomWithRules';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useNow } from '../../../hooks/useNow';
 
@@ -38,8 +38,8 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
   const now = useNow();
   const isOnline = useIsOnline();
   const { spaceId, roomId } = booking;
-  const roomState = useBookableRoom(spaceId, roomId);
-  const bookableRoom = roomState.status === 'ready' ? roomState : undefined;
+  const roomState = useRoomWithRules(spaceId, roomId);
+  const roomWithRules = roomState.status === 'ready' ? roomState : undefined;
   const [activeSheet, setActiveSheet] = useState<'cancel' | 'end' | 'extend' | null>(null);
   const closeSheet = () => setActiveSheet(null);
 
@@ -65,7 +65,7 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
       );
     }
     const openRoom = () => navigation.navigate(ROUTES.ROOM_DETAIL, { spaceId, roomId });
-    return bookableRoom && <Button label={t('detail.bookAgain')} onPress={openRoom} />;
+    return roomWithRules && <Button label={t('detail.bookAgain')} onPress={openRoom} />;
   }
 
   return (
@@ -81,14 +81,14 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
           <BookingSummaryCard
             booking={booking}
             now={now}
-            photoUrl={bookableRoom?.room.photoUrls[0]}
+            photoUrl={roomWithRules?.room.photoUrls[0]}
           />
         )}
         <BookingFacts booking={booking} now={now} />
         {isBookingUpcoming(booking, now) && (
           <BookingActions
             booking={booking}
-            canExtend={isOnline && bookableRoom !== undefined}
+            canExtend={isOnline && roomWithRules !== undefined}
             onExtend={() => setActiveSheet('extend')}
           />
         )}
@@ -97,8 +97,8 @@ export function BookingDetailPage({ booking }: { booking: Booking }) {
         <CancelBookingSheet booking={booking} now={now} onClose={closeSheet} />
       )}
       {activeSheet === 'end' && <EndBookingSheet booking={booking} onClose={closeSheet} />}
-      {activeSheet === 'extend' && bookableRoom && (
-        <ExtendBookingSheet booking={booking} bookableRoom={bookableRoom} onClose={closeSheet} />
+      {activeSheet === 'extend' && roomWithRules && (
+        <ExtendBookingSheet booking={booking} roomWithRules={roomWithRules} onClose={closeSheet} />
       )}
     </>
   );

@@ -6,10 +6,11 @@ import {
 } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmSheet, showToast } from '../../../components/ui';
+import { Banner, ConfirmSheet } from '../../../components/ui';
 import { useBookingCancellation } from '../../../hooks/bookings/useBookingActions';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { showToast } from '../../../utils/showToast';
 
 function RefundNotice({ booking, now }: { booking: Booking; now: number }) {
   const { t } = useTranslation('bookings', { keyPrefix: 'cancel' });

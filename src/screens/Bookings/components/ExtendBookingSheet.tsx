@@ -3,34 +3,32 @@ import { useTranslation } from 'react-i18next';
 
 import { CreditQuoteSummary, CreditShortfall } from '../../../components/CreditQuoteSummary';
 import { LoadStatus } from '../../../components/LoadStatus';
+import { SubmitButton } from '../../../components/SubmitButton';
 import {
   Banner,
   BottomSheet,
-  Button,
   Chip,
   HorizontalScroller,
   LabeledField,
-  showToast,
 } from '../../../components/ui';
 import { useBookingExtension } from '../../../hooks/bookings/useBookingExtension';
-import type { BookableRoom } from '../../../hooks/rooms/useBookableRoom';
-import { useIsOnline } from '../../../hooks/useConnectivity';
+import type { RoomWithRules } from '../../../hooks/rooms/useRoomWithRules';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
+import { showToast } from '../../../utils/showToast';
 
 interface ExtendBookingSheetProps {
   booking: Booking;
-  bookableRoom: BookableRoom;
+  roomWithRules: RoomWithRules;
   onClose: () => void;
 }
 
-export function ExtendBookingSheet({ booking, bookableRoom, onClose }: ExtendBookingSheetProps) {
+export function ExtendBookingSheet({ booking, roomWithRules, onClose }: ExtendBookingSheetProps) {
   const { t } = useTranslation('bookings', { keyPrefix: 'extend' });
-  const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const { formatTime } = useTimeFormatter(booking.timezone);
   const { ends, addedInterval, quote, violation, isExtended, selectEnd, submission } =
-    useBookingExtension(bookableRoom, booking, () => {
+    useBookingExtension(roomWithRules, booking, () => {
       onClose();
       showToast(t('done'));
     });
@@ -64,12 +62,10 @@ export function ExtendBookingSheet({ booking, bookableRoom, onClose }: ExtendBoo
         </LabeledField>
         <CreditQuoteSummary quote={quote} />
         <CreditShortfall quote={quote} />
-        <Banner tone="danger" message={submission.errorMessage} />
-        <Button
+        <SubmitButton
           label={t('submit', { time: formatTime(addedInterval.endsAt, 'clock') })}
-          isDisabled={!isOnline || quote.violation !== null}
-          isPending={submission.isPending}
-          onPress={submission.run}
+          submission={submission}
+          isDisabled={quote.violation !== null}
         />
       </>
     );

@@ -2,13 +2,14 @@ import { EARLY_ACCESS_MS, MINUTE_MS, type Grant, type Invitation } from '@soleir
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, ItemRow, showToast } from '../../../components/ui';
+import { Banner, Button, Card, ItemRow } from '../../../components/ui';
 import {
   useInvitationResponse,
   type InvitationResponse,
 } from '../../../hooks/inbox/useInvitationResponse';
 import { useIsOnline } from '../../../hooks/useConnectivity';
 import { useGrantLabels } from '../../../hooks/useGrantLabels';
+import { showToast } from '../../../utils/showToast';
 import { joinCaption } from '../../../utils/text';
 
 const RESPONSES: InvitationResponse[] = ['decline', 'accept'];

@@ -26,7 +26,7 @@ export function ConfirmBookingSheet({
 }: ConfirmBookingSheetProps) {
   const { t } = useTranslation(['rooms', 'common']);
   const { interval, onBooked } = options;
-  const { room, space } = options.bookableRoom;
+  const { room, space } = options.roomWithRules;
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
   const { formatInterval } = useTimeFormatter(space.timezone);

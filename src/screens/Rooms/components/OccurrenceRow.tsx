@@ -5,7 +5,7 @@ import type { OccurrencePreview } from '../../../hooks/bookings/useWeeklyBooking
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { capitalizeText } from '../../../utils/text';
 
-const STATUS_TONES = { taken: 'warning', closed: 'neutral', booked: 'success' } as const;
+const TONES_BY_STATUS = { taken: 'warning', closed: 'neutral', booked: 'success' } as const;
 
 interface OccurrenceRowProps {
   occurrence: OccurrencePreview;
@@ -28,7 +28,7 @@ export function OccurrenceRow({ occurrence, timezone, isDisabled, onToggle }: Oc
   return (
     <ItemRow
       title={title}
-      trailing={<Badge tone={STATUS_TONES[status]} label={t(`repeat.status.${status}`)} />}
+      trailing={<Badge tone={TONES_BY_STATUS[status]} label={t(`repeat.status.${status}`)} />}
     />
   );
 }

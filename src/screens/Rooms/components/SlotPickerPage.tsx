@@ -10,21 +10,21 @@ import { DayPicker } from '../../../components/DayPicker';
 import { Page } from '../../../components/Page';
 import { Badge, HorizontalScroller } from '../../../components/ui';
 import { ROUTES } from '../../../constants/routes';
-import type { BookableRoom } from '../../../hooks/rooms/useBookableRoom';
 import { useRoomLabels } from '../../../hooks/rooms/useRoomLabels';
+import type { RoomWithRules } from '../../../hooks/rooms/useRoomWithRules';
 import { useSlotPicker } from '../../../hooks/rooms/useSlotPicker';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useDoors } from '../../../hooks/useSpaceData';
 import { useBookingSuccess } from '../useBookingSuccess';
 
-export function SlotPickerPage({ bookableRoom }: { bookableRoom: BookableRoom }) {
-  const { room, space, membership } = bookableRoom;
+export function SlotPickerPage({ roomWithRules }: { roomWithRules: RoomWithRules }) {
+  const { room, space, membership } = roomWithRules;
   const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const showBookingSuccess = useBookingSuccess();
   const labels = useRoomLabels(room, membership);
   const doors = useDoors(space.id).data ?? [];
-  const picker = useSlotPicker(bookableRoom);
+  const picker = useSlotPicker(roomWithRules);
   // A copy of the selection, so the sheet stays open when its slots are taken.
   const [sheetInterval, setSheetInterval] = useState<TimeInterval | null>(null);
 
@@ -75,7 +75,7 @@ export function SlotPickerPage({ bookableRoom }: { bookableRoom: BookableRoom })
       </Page>
       {sheetInterval && (
         <ConfirmBookingSheet
-          bookableRoom={bookableRoom}
+          roomWithRules={roomWithRules}
           interval={sheetInterval}
           violation={picker.violation}
           hasDoor={doors.some(({ roomId }) => roomId === room.id)}

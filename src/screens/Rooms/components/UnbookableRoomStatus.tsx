@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LoadStatus } from '../../../components/LoadStatus';
 import { StatusMessage } from '../../../components/ui';
-import type { UnbookableRoomState } from '../../../hooks/rooms/useBookableRoom';
+import type { UnbookableRoomState } from '../../../hooks/rooms/useRoomWithRules';
 
 export function UnbookableRoomStatus({ state }: { state: UnbookableRoomState }) {
   const { t } = useTranslation(['rooms', 'errors']);

@@ -5,27 +5,26 @@ import { OccurrenceRow } from './OccurrenceRow';
 import { CreditQuoteSummary, CreditShortfall } from '../../../components/CreditQuoteSummary';
 import { LoadStatus } from '../../../components/LoadStatus';
 import { Page } from '../../../components/Page';
-import { Banner, Button, RowGroup, SectionTitle, Typography } from '../../../components/ui';
+import { SubmitButton } from '../../../components/SubmitButton';
+import { RowGroup, SectionTitle, Typography } from '../../../components/ui';
 import { useWeeklyBooking } from '../../../hooks/bookings/useWeeklyBooking';
-import type { BookableRoom } from '../../../hooks/rooms/useBookableRoom';
-import { useIsOnline } from '../../../hooks/useConnectivity';
+import type { RoomWithRules } from '../../../hooks/rooms/useRoomWithRules';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { joinCaption } from '../../../utils/text';
 import { useBookingSuccess } from '../useBookingSuccess';
 
 interface WeeklyPreviewPageProps {
-  bookableRoom: BookableRoom;
+  roomWithRules: RoomWithRules;
   firstInterval: TimeInterval;
 }
 
-export function WeeklyPreviewPage({ bookableRoom, firstInterval }: WeeklyPreviewPageProps) {
+export function WeeklyPreviewPage({ roomWithRules, firstInterval }: WeeklyPreviewPageProps) {
   const { t } = useTranslation('rooms', { keyPrefix: 'repeat' });
-  const { room, space } = bookableRoom;
-  const isOnline = useIsOnline();
+  const { room, space } = roomWithRules;
   const { formatClockRange } = useTimeFormatter(space.timezone);
   const showBookingSuccess = useBookingSuccess();
   const { occurrences, selectedCount, quote, toggleWeek, submission } = useWeeklyBooking(
-    bookableRoom,
+    roomWithRules,
     firstInterval,
     showBookingSuccess
   );
@@ -37,12 +36,10 @@ export function WeeklyPreviewPage({ bookableRoom, firstInterval }: WeeklyPreview
       footer={
         <>
           <CreditShortfall quote={quote} />
-          <Banner tone="danger" message={submission.errorMessage} />
-          <Button
+          <SubmitButton
             label={t('submit', { count: selectedCount })}
-            isDisabled={!isOnline || selectedCount === 0 || quote.violation !== null}
-            isPending={submission.isPending}
-            onPress={submission.run}
+            submission={submission}
+            isDisabled={selectedCount === 0 || quote.violation !== null}
           />
         </>
       }>

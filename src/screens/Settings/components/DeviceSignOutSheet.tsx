@@ -1,13 +1,13 @@
 import type { Device } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, ConfirmSheet, showToast } from '../../../components/ui';
+import { ConfirmSubmissionSheet } from '../../../components/ConfirmSubmissionSheet';
+import { Banner } from '../../../components/ui';
 import { useDeviceSignOut } from '../../../hooks/settings/useDevices';
-import { useIsOnline } from '../../../hooks/useConnectivity';
+import { showToast } from '../../../utils/showToast';
 
 export function DeviceSignOutSheet({ device, onClose }: { device: Device; onClose: () => void }) {
   const { t } = useTranslation('settings');
-  const isOnline = useIsOnline();
   const name = device.name || t('devices.unnamed');
   const signOut = useDeviceSignOut(device.id, () => {
     onClose();
@@ -15,19 +15,13 @@ export function DeviceSignOutSheet({ device, onClose }: { device: Device; onClos
   });
 
   return (
-    <ConfirmSheet
+    <ConfirmSubmissionSheet
       title={t('devices.confirmTitle', { name })}
       message={t('devices.confirmMessage')}
-      confirmButton={{
-        variant: 'danger',
-        label: t('devices.signOut'),
-        onPress: signOut.run,
-        isDisabled: !isOnline,
-        isPending: signOut.isPending,
-      }}
-      errorMessage={signOut.errorMessage}
+      label={t('devices.signOut')}
+      submission={signOut}
       onClose={onClose}>
       <Banner tone="warning" message={t('devices.offlineLocks')} />
-    </ConfirmSheet>
+    </ConfirmSubmissionSheet>
   );
 }

@@ -7,7 +7,7 @@ import { useAction } from '../../../hooks/useAction';
 import { usePermission } from '../../../hooks/usePermission';
 import type { PermissionName } from '../../../stores/permissionStore';
 
-const STATUS_TONES: Record<PermissionStatus, Tone> = {
+const TONES_BY_STATUS: Record<PermissionStatus, Tone> = {
   granted: 'success',
   denied: 'danger',
   undetermined: 'neutral',
@@ -26,7 +26,9 @@ export function PermissionRow({ name, icon }: { name: PermissionName; icon: Icon
         title={t(`permissions.${name}.name`)}
         subtitle={t(`permissions.${name}.purpose`)}
         trailing={
-          status && <Badge tone={STATUS_TONES[status]} label={t(`permissions.status.${status}`)} />
+          status && (
+            <Badge tone={TONES_BY_STATUS[status]} label={t(`permissions.status.${status}`)} />
+          )
         }
         onPress={status === 'undetermined' ? request.run : openSettings}
       />

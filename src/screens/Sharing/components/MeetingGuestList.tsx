@@ -9,13 +9,14 @@ import { DiscardGuard } from '../../../components/DiscardGuard';
 import { ListPage } from '../../../components/Page';
 import { RevokeGrantSheet } from '../../../components/RevokeGrantSheet';
 import { SubmitButton } from '../../../components/SubmitButton';
-import { Banner, Card, ItemRow, showToast } from '../../../components/ui';
+import { Banner, Card, ItemRow } from '../../../components/ui';
 import { useGuestForm } from '../../../hooks/sharing/useGuestForm';
 import { useMeetingDoorNames } from '../../../hooks/sharing/useMeetingDoorNames';
 import { useMeetingGuests } from '../../../hooks/sharing/useMeetingGuests';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useNow } from '../../../hooks/useNow';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
+import { showToast } from '../../../utils/showToast';
 
 export function MeetingGuestList({ booking }: { booking: Booking }) {
   const { t } = useTranslation(['sharing', 'errors']);

@@ -5,7 +5,7 @@ import { useOwnMembership } from '../useOwnAccess';
 import { useRooms, useSpace } from '../useSpaceData';
 
 /** A room with everything that the booking rules need. */
-export interface BookableRoom {
+export interface RoomWithRules {
   room: Room;
   space: Space;
   membership: Membership;
@@ -15,10 +15,10 @@ export interface BookableRoom {
 export type UnbookableRoomState =
   { status: 'suspended' } | { status: 'unavailable' } | { status: 'loading'; loadState: LoadState };
 
-export function useBookableRoom(
+export function useRoomWithRules(
   spaceId: string,
   roomId: string
-): ({ status: 'ready' } & BookableRoom) | UnbookableRoomState {
+): ({ status: 'ready' } & RoomWithRules) | UnbookableRoomState {
   const membership = useOwnMembership(spaceId);
   const space = useSpace(spaceId);
   const rooms = useRooms(spaceId);
