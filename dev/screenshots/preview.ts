@@ -10,6 +10,10 @@ import { readLastSignInCode } from '../fixtures/signInCodes';
 import type { Seed } from '../seed/seedEmulators';
 
 const ANIMATION_DURATION_MS = 400;
+const VISIBLE_IMAGES_LOADED_EXPRESSION = `[...document.images].every((image) => {
+  const { top, left, width } = image.getBoundingClientRect();
+  return image.complete || width === 0 || top >= innerHeight || left >= innerWidth;
+})`;
 const HIDDEN_DEV_PANEL_STYLE = '[aria-label="Dev panel"] { display: none; }';
 
 interface PreviewOptions {
@@ -73,9 +77,7 @@ export async function createPreview({
     },
 
     async captureScreen(name: string) {
-      await page.waitForFunction(
-        '[...document.images].every((image) => image.complete || image.loading === "lazy")'
-      );
+      await page.waitForFunction(VISIBLE_IMAGES_LOADED_EXPRESSION);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
         path: path.join(outputDirectory, `${name}.png`),

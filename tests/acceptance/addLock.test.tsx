@@ -328,6 +328,16 @@ describe('an interrupted set-up', () => {
     }
   );
 
+  it('offers to finish later when the manager goes back from the Wi-Fi step', async () => {
+    await openLocksBesideNewLock();
+    await advanceToStep('Connect to Wi-Fi');
+
+    await press('Back');
+    await press('Leave');
+
+    expect(await screen.findByText('Finish set-up')).toBeVisible();
+  });
+
   it('releases the lock when it is discarded', async () => {
     const { simulator, listActiveLocks } = await openLocksBesideNewLock();
     await advanceToStep('Choose its door');

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { insertMember, insertSpace } from '../../dev/fixtures/documents';
-import { registerCleanup } from '../support/cleanup';
+import { dropNextResponse, holdNextRequest } from '../support/callableFaults';
+import { navigateToManagerArea } from '../support/managerArea';
 import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
 
 /** A manager has typed an announcement for a space with two active members and a suspended one. */
@@ -14,10 +15,7 @@ async function composeAnnouncement() {
   ]);
   const phone = createTestPhone();
   await phone.startAppAs(manager);
-  await press('Settings', 'tab');
-  await press(/Manager area/);
-  await press(/Announcements/);
-  await press('New announcement');
+  await navigateToManagerArea(/Announcements/, 'New announcement');
   await enterText('Title', 'Lift maintenance');
   await enterText('Message', 'Use the stairs until 11:00.');
   return { phone, member };
@@ -30,18 +28,6 @@ async function confirmAnnouncement() {
 }
 
 const findSentRow = () => screen.findByText(/^Today.* · 2 members$/);
-
-/** The server handles the next call of `functionName`, but the phone never gets the response. */
-function dropNextResponse(functionName) {
-  const { fetch } = globalThis;
-  const spy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await fetch(url, options);
-    if (!String(url).endsWith(functionName)) return response;
-    spy.mockRestore();
-    throw new TypeError('Network request failed');
-  });
-  registerCleanup(() => spy.mockRestore());
-}
 
 describe('announcements', () => {
   it("reaches a member's Inbox", async () => {
@@ -67,6 +53,19 @@ describe('announcements', () => {
     await findSentRow();
     const query = emulator.collections.notifications.where('userId', '==', member.userId);
     expect((await query.get()).size).toBe(1);
+  });
+
+  it('shows one sheet when the recipient count arrives after Back was pressed', async () => {
+    await composeAnnouncement();
+    const releaseRequest = holdNextRequest('getSpaceSummary');
+    await press('Review and send');
+    await press('Back');
+    await screen.findByText('Discard your changes?');
+
+    releaseRequest();
+
+    await screen.findByText('Send to 2 members?');
+    expect(screen.queryByText('Discard your changes?', { hidden: true })).not.toBeOnTheScreen();
   });
 
   it('says by how much a pasted message is too long', async () => {

@@ -1,13 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertDoor, insertGrant } from '../../dev/fixtures/documents';
 import { createManagedSite } from '../support/lockScreens';
-import { emulator, enterText, press } from '../support/testPhone';
-
-async function setSwitch(label, value) {
-  const control = await screen.findByLabelText(label);
-  await act(async () => fireEvent(control, 'valueChange', value));
-}
+import { emulator, enterText, press, setSwitch } from '../support/testPhone';
 
 async function openNewDoorForm(options) {
   const site = await createManagedSite(options);

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { httpsCallable } from 'firebase/functions';
 
 import { insertMembership, insertSpace } from '../../dev/fixtures/documents';
 import { pickDateTime } from '../support/dateTimePicker';
 import { createManagerScenario } from '../support/managerScenario';
-import { enterText, press } from '../support/testPhone';
-
-async function setSwitch(name, value) {
-  const toggle = await screen.findByLabelText(name);
-  await act(async () => fireEvent(toggle, 'valueChange', value));
-}
+import { enterText, press, setSwitch } from '../support/testPhone';
 
 describe('the role check', () => {
   it('shows no Manager area to a member', async () => {

@@ -5,6 +5,7 @@ import { insertDoor, insertGrant, insertShare, insertUser } from '../../dev/fixt
 import { insertLock } from '../../dev/fixtures/locks';
 import { parseSaoPauloTime } from '../support/builders';
 import { pickDateTime } from '../support/dateTimePicker';
+import { navigateToManagerArea } from '../support/managerArea';
 import { createManagerScenario } from '../support/managerScenario';
 import { enterText, press } from '../support/testPhone';
 
@@ -91,9 +92,7 @@ describe('the access log', () => {
 
     await phone.setState({ isAirplaneMode: true });
     phone.startApp();
-    await press('Settings', 'tab');
-    await press(/Manager area/);
-    await press(/Access log/);
+    await navigateToManagerArea(/Access log/);
 
     expect(await screen.findByText('Bruno Lima')).toBeVisible();
   });

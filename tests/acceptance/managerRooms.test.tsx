@@ -50,11 +50,11 @@ describe("the manager's rooms", () => {
     expect(studios).toMatchObject([{ photoUrls: [expect.any(String)] }]);
   });
 
-  it('explains a capacity of 101 beside its field', async () => {
+  it.each(['101', '1.000'])('explains a capacity of %s beside its field', async (capacity) => {
     const { openManagerArea } = await createManagerScenario();
     await openManagerArea(/^Rooms/, /Ipê Room/);
 
-    await enterText('Capacity', '101');
+    await enterText('Capacity', capacity);
     await press('Save');
 
     expect(await screen.findByText('Enter 1 to 100 people.')).toBeVisible();

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { countSmsMessages, listSpaceDocuments, openMemberList } from './memberList';
 import { generatePhone } from '../../dev/fixtures/documents';
-import { press } from '../support/testPhone';
+import { listSpaceDocuments } from '../support/listSpaceDocuments';
+import { countSmsMessages, openMemberList } from '../support/memberScreens';
+import { emulator, press } from '../support/testPhone';
 
 async function chooseFile(phone, content) {
   const buffer = Buffer.from(content);
@@ -44,7 +45,21 @@ describe('importing members', () => {
     await press('Done');
 
     expect(await screen.findByRole('button', { name: /João Conceição/ })).toBeVisible();
-    expect(await listSpaceDocuments('grants', space, 'inviteePhone', inviteePhone)).toHaveLength(2);
+    expect(await listSpaceDocuments(emulator, space, 'grants', { inviteePhone })).toHaveLength(2);
+  });
+
+  it('keeps the chosen doors after going back to choose the file again', async () => {
+    const { phone } = await openMemberList();
+    await chooseFile(phone, `Name,Phone\nRita Alves,${generatePhone()}`);
+    await press('Continue');
+    await press('Garden gate', 'checkbox');
+
+    await press('Back');
+    await press('Back');
+    await press('Choose file');
+    await press('Continue');
+
+    expect(await screen.findByRole('checkbox', { name: 'Garden gate' })).toBeChecked();
   });
 
   it('names the cause and the remedy for another text encoding', async () => {

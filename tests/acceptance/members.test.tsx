@@ -1,13 +1,16 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { countSmsMessages, listSpaceDocuments, openMemberList } from './memberList';
 import { generatePhone, insertMember } from '../../dev/fixtures/documents';
-import { emulator, enterText, press } from '../support/testPhone';
+import { holdNextRequest } from '../support/callableFaults';
+import { listSpaceDocuments } from '../support/listSpaceDocuments';
+import { countSmsMessages, openMemberList } from '../support/memberScreens';
+import { emulator, enterText, press, setSwitch } from '../support/testPhone';
 
 async function openMemberDetail(spaceFields = {}) {
   const { space, member } = await openMemberList(spaceFields);
   await press(/Bruno Lima/);
-  return (collectionName) => listSpaceDocuments(collectionName, space, 'userId', member.userId);
+  return (collectionName) =>
+    listSpaceDocuments(emulator, space, collectionName, { userId: member.userId });
 }
 
 async function fillInvitation(phone) {
@@ -45,19 +48,30 @@ describe('inviting a member', () => {
 
     await fillInvitation(inviteePhone);
     await press('Garden gate', 'checkbox');
-    await act(async () =>
-      fireEvent(screen.getByLabelText('Books with credits'), 'valueChange', true)
-    );
+    await setSwitch('Books with credits', true);
     await enterText('Hours per month', '7,5');
     await press('Send invitation');
 
     await screen.findByText('Invitation sent');
     expect(await screen.findByText('Rita Alves')).toBeVisible();
-    expect(await listSpaceDocuments('memberships', space, 'phone', inviteePhone)).toMatchObject([
-      { usesCredits: true, monthlyAllowanceMinutes: 450 },
-    ]);
-    expect(await listSpaceDocuments('grants', space, 'inviteePhone', inviteePhone)).toHaveLength(2);
+    expect(
+      await listSpaceDocuments(emulator, space, 'memberships', { phone: inviteePhone })
+    ).toMatchObject([{ usesCredits: true, monthlyAllowanceMinutes: 450 }]);
+    expect(await listSpaceDocuments(emulator, space, 'grants', { inviteePhone })).toHaveLength(2);
     expect(await countSmsMessages(inviteePhone)).toBe(1);
+  });
+
+  it('stays on the list when the response arrives after the manager left the form', async () => {
+    await openMemberList();
+    await fillInvitation(generatePhone());
+    const releaseRequest = holdNextRequest('createMembership');
+    await press('Send invitation');
+    await press('Back');
+
+    releaseRequest();
+
+    await screen.findByText('Invitation sent');
+    expect(screen.getByLabelText('Search by name or phone')).toBeVisible();
   });
 
   it('keeps the form when the number already belongs to a member', async () => {

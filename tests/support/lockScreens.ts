@@ -1,6 +1,8 @@
 import { formatQrPayload } from '@soleira/lock-protocol';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listSpaceDocuments } from './listSpaceDocuments';
+import { navigateToManagerArea } from './managerArea';
 import { createTestPhone, emulator, enterText, press } from './testPhone';
 import { getFunctionsUrl } from '../../dev/emulatorConfig';
 import { insertDoor, insertMember, insertSpace } from '../../dev/fixtures/documents';
@@ -17,8 +19,7 @@ export async function createManagedSite({ kind = 'coworking', ...phoneState } = 
   const phone = createTestPhone({ lockSite, ...phoneState });
 
   const querySpace = (name) => emulator.collections[name].where('spaceId', '==', space.id);
-  const listDocuments = async (name) =>
-    (await querySpace(name).get()).docs.map((document) => document.data());
+  const listDocuments = (name) => listSpaceDocuments(emulator, space, name);
 
   /** Puts the lock in Bluetooth range, with its QR code in front of the camera. */
   function addSimulator(simulator) {
@@ -53,9 +54,7 @@ export async function createManagedSite({ kind = 'coworking', ...phoneState } = 
     /** Starts or restarts the app, and opens the row of the manager area that matches `rowName`. */
     async openManagerScreen(rowName) {
       await phone.startAppAs(manager);
-      await press('Settings', 'tab');
-      await press(/^Manager area/);
-      await press(rowName);
+      await navigateToManagerArea(rowName);
     },
   };
 }

@@ -1,5 +1,6 @@
+import { listSpaceDocuments } from './listSpaceDocuments';
+import { navigateToManagerArea } from './managerArea';
 import { createRoomScenarioAt } from './roomScenario';
-import { press } from './testPhone';
 import { insertMember } from '../../dev/fixtures/documents';
 
 /** The room scenario on Tuesday 2 March 2027 at 09:00, with the manager Marina Costa. */
@@ -14,17 +15,10 @@ export async function createManagerScenario(options = {}) {
   /** Starts the manager's phone, opens the manager area and presses each of `buttonNames`. */
   async function openManagerArea(...buttonNames) {
     const phone = await scenario.startPhone({ user: manager });
-    await press('Settings', 'tab');
-    for (const name of [/Manager area/, ...buttonNames]) await press(name);
+    await navigateToManagerArea(...buttonNames);
     return phone;
   }
 
-  async function listDocuments(collectionName) {
-    const { docs } = await server.collections[collectionName]
-      .where('spaceId', '==', space.id)
-      .get();
-    return docs.map((document) => document.data());
-  }
-
+  const listDocuments = (name) => listSpaceDocuments(server, space, name);
   return { ...scenario, manager, openManagerArea, listDocuments };
 }

@@ -48,6 +48,9 @@ async function captureConfiguration(preview: Preview) {
   await tap(t('door.new'));
   await captureScreen('door-choice');
   await tap(t('door.new'));
+  await tap(t('common:back'));
+  await captureScreen('leave');
+  await tap(t('leave.dismiss'));
   await tap(t('discard.action'));
   await captureScreen('discard');
   await tap(t('common:cancel'));
@@ -77,10 +80,8 @@ async function captureConfiguration(preview: Preview) {
 }
 
 export async function runScenario(preview: Preview) {
-  const { i18n, seed, signIn, tap } = preview;
-  await signIn(seed.people.manager);
-  await tap(i18n.t('tabs.settings'));
-  await tap(i18n.t('settings:managerArea'));
+  const { i18n, tap } = preview;
+  await preview.openManagerArea();
   await tap(i18n.t('manager:rows.locks'));
 
   await captureSearch(preview);

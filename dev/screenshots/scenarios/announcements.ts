@@ -4,26 +4,15 @@ const TITLE = 'Lift maintenance and new reception hours during the Carnival week
 const BODY =
   'The lift is out of service on Friday from 08:00 to 11:00. Please use the stairs by the café.\n\nFrom Monday to Wednesday, reception opens at 10:00. Your keys work as usual. ';
 
-export async function runScenario({
-  i18n,
-  context,
-  seed,
-  tap,
-  fillInput,
-  waitForText,
-  setPhoneState,
-  captureScreen,
-  signIn,
-}: Preview) {
-  const t = i18n.getFixedT(null, ['announcements', 'common', 'settings']);
+export async function runScenario(preview: Preview) {
+  const { i18n, context, seed, tap, fillInput, waitForText, captureScreen } = preview;
+  const t = i18n.getFixedT(null, ['announcements', 'common']);
   const seeded = await context.collections.announcements
     .where('spaceId', '==', seed.spaces.coworking.id)
     .get();
   await Promise.all(seeded.docs.map(({ ref }) => ref.delete()));
 
-  await signIn(seed.people.manager);
-  await tap(t('common:tabs.settings'));
-  await tap(t('settings:managerArea'));
+  await preview.openManagerArea();
   await tap(t('title'));
   await waitForText(t('empty.title'));
   await captureScreen('empty');
@@ -49,6 +38,6 @@ export async function runScenario({
   await tap(TITLE);
   await captureScreen('detail');
   await tap(t('common:close'));
-  await setPhoneState({ isAirplaneMode: true });
+  await preview.setPhoneState({ isAirplaneMode: true });
   await captureScreen('offline');
 }

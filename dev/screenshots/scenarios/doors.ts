@@ -3,14 +3,8 @@ import type { Preview } from '../preview';
 
 const LONG_DOOR_NAME = 'Bicycle parking and changing rooms, north wing';
 
-async function captureCoworkingDoors({
-  i18n,
-  context,
-  seed,
-  tap,
-  waitForText,
-  captureScreen,
-}: Preview) {
+async function captureCoworkingDoors(preview: Preview) {
+  const { i18n, context, seed, tap, waitForText, captureScreen } = preview;
   const t = i18n.getFixedT(null, ['doors', 'common', 'manager']);
   await insertDoor(context, seed.spaces.coworking, { name: LONG_DOOR_NAME, allowsSharing: false });
 
@@ -59,10 +53,7 @@ async function captureHomeDoors({ i18n, context, seed, tap, waitForText, capture
 }
 
 export async function runScenario(preview: Preview) {
-  const { i18n, seed, signIn, tap } = preview;
-  await signIn(seed.people.manager);
-  await tap(i18n.t('tabs.settings'));
-  await tap(i18n.t('settings:managerArea'));
+  await preview.openManagerArea();
 
   await captureCoworkingDoors(preview);
   await captureHomeDoors(preview);

@@ -24,14 +24,8 @@ async function insertLocksWithIssues({ context, seed }: Preview) {
   }
 }
 
-async function captureStatuses({
-  i18n,
-  seed,
-  tap,
-  waitForText,
-  captureScreen,
-  setPhoneState,
-}: Preview) {
+async function captureStatuses(preview: Preview) {
+  const { i18n, seed, tap, waitForText, captureScreen, setPhoneState } = preview;
   const t = i18n.getFixedT(null, ['locks', 'common']);
 
   await waitForText(LONG_DOOR_NAME);
@@ -88,11 +82,9 @@ async function captureReplacement(preview: Preview) {
 }
 
 export async function runScenario(preview: Preview) {
-  const { i18n, seed, signIn, tap } = preview;
+  const { i18n, tap } = preview;
   await insertLocksWithIssues(preview);
-  await signIn(seed.people.manager);
-  await tap(i18n.t('tabs.settings'));
-  await tap(i18n.t('settings:managerArea'));
+  await preview.openManagerArea();
   await tap(i18n.t('manager:rows.locks'));
 
   await captureStatuses(preview);

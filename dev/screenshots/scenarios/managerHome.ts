@@ -10,10 +10,11 @@ export async function runScenario(preview: Preview) {
   const t = i18n.getFixedT(null, [
     'manager',
     'common',
-    'settings',
     'managedRooms',
     'agenda',
     'logs',
+    'members',
+    'doors',
   ]);
   const { manager } = seed.people;
   const newSpace = await insertSpace(context, {
@@ -39,9 +40,7 @@ export async function runScenario(preview: Preview) {
     await tap(t('common:back'));
   }
 
-  await preview.signIn(manager);
-  await tap(t('common:tabs.settings'));
-  await tap(t('settings:managerArea'));
+  await preview.openManagerArea();
   await waitForText(FIGURE_PATTERN);
   await captureScreen('home');
   await tap(t('rows.rules.coworking'));
@@ -64,4 +63,9 @@ export async function runScenario(preview: Preview) {
   await captureSubpage(t('subtitle.bookings'), t('agenda:empty.title'), 'agenda-empty');
   await captureSubpage(t('rows.accessLog'), t('logs:access.empty.title'), 'access-log-empty');
   await captureSubpage(t('rows.changeLog'), t('logs:changes.empty.title'), 'change-log-empty');
+  await tap(t('firstStep.members'));
+  await captureSubpage(t('members:list.invite'), t('members:doors.noneInSpace'), 'invite-empty');
+  await tap(t('common:back'));
+  await tap(t('firstStep.doors'));
+  await captureSubpage(t('doors:add'), t('doors:form.noRoomsYet'), 'door-empty');
 }

@@ -48,12 +48,10 @@ async function insertHistory({ context, seed: { spaces, people, doors, grants, l
 
 export async function runScenario(preview: Preview) {
   const { i18n, seed, tap, waitForText, captureScreen } = preview;
-  const t = i18n.getFixedT(null, ['logs', 'common', 'settings', 'errors']);
-  const { manager, member } = seed.people;
+  const t = i18n.getFixedT(null, ['logs', 'common', 'errors']);
+  const { member } = seed.people;
   await insertHistory(preview);
-  await preview.signIn(manager);
-  await tap(t('common:tabs.settings'));
-  await tap(t('settings:managerArea'));
+  await preview.openManagerArea();
 
   await tap(t('access.title'));
   await waitForText(t('access.invitedBy', { name: member.displayName }));

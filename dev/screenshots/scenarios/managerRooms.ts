@@ -7,18 +7,14 @@ import type { Preview } from '../preview';
 
 const LONG_ROOM_NAME = 'Auditorium and training centre, second floor, north wing';
 
-async function captureRooms({
-  i18n,
-  page,
-  seed,
-  tap,
-  fillInput,
-  waitForText,
-  captureScreen,
-}: Preview) {
+async function captureRooms(preview: Preview) {
+  const { i18n, page, seed, tap, fillInput, waitForText, captureScreen } = preview;
   const t = i18n.getFixedT(null, ['managedRooms', 'common', 'manager', 'settings']);
   await tap(t('manager:count.rooms', { count: 4 }));
   await captureScreen('rooms');
+  await tap(LONG_ROOM_NAME);
+  await captureScreen('room-without-door');
+  await tap(t('common:back'));
   await tap(seed.rooms.jatoba.name);
   await captureScreen('room');
   await tap(t('archive.action'));
@@ -77,7 +73,7 @@ async function captureAgenda(preview: Preview, tomorrow: number) {
 }
 
 export async function runScenario(preview: Preview) {
-  const { i18n, context, seed, tap } = preview;
+  const { context, seed } = preview;
   const { coworking } = seed.spaces;
   const tomorrow = addLocalDays(context.getTime(), 1, coworking.timezone);
   await insertRoom(context, coworking, { name: LONG_ROOM_NAME, capacity: 100, creditsPerHour: 0 });
@@ -89,9 +85,7 @@ export async function runScenario(preview: Preview) {
     });
   }
 
-  await preview.signIn(seed.people.manager);
-  await tap(i18n.t('common:tabs.settings'));
-  await tap(i18n.t('settings:managerArea'));
+  await preview.openManagerArea();
   await captureRooms(preview);
   await captureAgenda(preview, tomorrow);
 }

@@ -18,8 +18,8 @@ const IMPORT_URL_PATTERN = /\/importMembers$/;
 
 export async function runScenario(preview: Preview) {
   const { page, i18n, seed, tap, waitForText, captureScreen } = preview;
-  const t = i18n.getFixedT(null, ['memberImport', 'members', 'common', 'settings', 'errors']);
-  const { manager, member } = seed.people;
+  const t = i18n.getFixedT(null, ['memberImport', 'members', 'common', 'errors']);
+  const { member } = seed.people;
   const memberRow = [member.displayName, member.phone];
   const workbook = await buildWorkbook({
     Ativos: [
@@ -39,9 +39,7 @@ export async function runScenario(preview: Preview) {
     await fileChooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
   }
 
-  await preview.signIn(manager);
-  await tap(t('common:tabs.settings'));
-  await tap(t('settings:managerArea'));
+  await preview.openManagerArea();
   await tap(t('members:coworking.title'));
   await tap(t('members:list.import'));
   await waitForText(t('file.heading'));

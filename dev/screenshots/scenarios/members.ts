@@ -15,20 +15,14 @@ async function captureList({ i18n, seed, tap, fillInput, waitForText, captureScr
   await waitForText('Érica Tanaka');
   await captureScreen('search');
   await fillInput(t('list.search'), '');
-  await tap(t('coworking.filter.suspended'));
+  await tap(t('list.filter.suspended'));
   await waitForText(t('list.empty.suspended.title'));
   await captureScreen('empty-filter');
-  await tap(t('coworking.filter.current'));
+  await tap(t('list.filter.current'));
 }
 
-async function captureInvitation({
-  i18n,
-  seed,
-  tap,
-  fillInput,
-  waitForText,
-  captureScreen,
-}: Preview) {
+async function captureInvitation(preview: Preview) {
+  const { i18n, seed, tap, fillInput, waitForText, captureScreen } = preview;
   const t = i18n.getFixedT(null, ['members', 'errors']);
   const { phone, displayName } = seed.people.member;
   await tap(t('list.invite'));
@@ -103,7 +97,7 @@ async function captureDeletedAccount({ i18n, context, seed, tap, captureScreen }
   await context.collections.memberships
     .doc(seed.people.lowCreditMember.membership.id)
     .update({ ...ERASED_MEMBER_IDENTITY, status: 'removed' });
-  await tap(t('coworking.filter.removed'));
+  await tap(t('list.filter.removed'));
   await tap(t('deletedAccount'));
   await captureScreen('deleted-account');
   await tap(t('common:back'));
@@ -112,12 +106,10 @@ async function captureDeletedAccount({ i18n, context, seed, tap, captureScreen }
 
 export async function runScenario(preview: Preview) {
   const { i18n, seed, tap, waitForText, captureScreen } = preview;
-  const t = i18n.getFixedT(null, ['members', 'common', 'settings', 'errors']);
+  const t = i18n.getFixedT(null, ['members', 'common', 'errors']);
   const { residential } = seed.spaces;
 
-  await preview.signIn(seed.people.manager);
-  await tap(t('common:tabs.settings'));
-  await tap(t('settings:managerArea'));
+  await preview.openManagerArea();
   await tap(t('coworking.title'));
   await captureList(preview);
   await captureInvitation(preview);
