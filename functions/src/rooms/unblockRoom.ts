@@ -3,7 +3,7 @@ import type { CallableRequest, CallableResponse } from '@soleira/domain';
 import { requireManagedRoom } from './roomQueries';
 import { addRoomAuditEntry } from './roomWrites';
 import { deleteSlots } from '../bookings/bookingSlots';
-import { requireDocument } from '../firestore/documents';
+import { findDocument } from '../firestore/documents';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction } from '../runtime/transaction';
 
@@ -15,7 +15,8 @@ export function unblockRoom(
   const blockReference = context.collections.roomBlocks.doc(blockId);
 
   return runTransaction(context, async (scope) => {
-    const block = await requireDocument(scope, blockReference);
+    const block = await findDocument(scope, blockReference);
+    if (!block) return {};
     const { room } = await requireManagedRoom(scope, block.roomId);
 
     scope.transaction.delete(blockReference);
