@@ -10,11 +10,11 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 import type { Query } from 'firebase-admin/firestore';
 
 import { getUserPhones } from './userRegistry';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { findDocument, queryDocuments, queryPages, updateDocument } from '../firestore/documents';
 import { revokeGrants } from '../grants/reduceGrants';
 import { deletePhoto } from '../photos/photoStore';
 import type { CallerContext, ServerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 import { runTransaction } from '../runtime/transaction';
 
 const PAGE_SIZE = 300;

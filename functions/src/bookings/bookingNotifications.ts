@@ -11,8 +11,8 @@ import {
 } from '@soleira/domain';
 
 import { bookingTexts, type BookingTexts } from './texts';
+import { formatSmsName } from '../messaging/formatSmsName';
 import { addNotification, findRecipient, type NotificationContent } from '../messaging/notifyUser';
-import { formatSmsName } from '../notifications/formatSmsName';
 import type { TransactionScope } from '../runtime/transaction';
 
 type MeetingChange = keyof BookingTexts['guestTitles'];

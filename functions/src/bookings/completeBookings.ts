@@ -1,7 +1,7 @@
-import { runPagedTransactions } from './runPagedTransactions';
 import { toTimestamp } from '../firestore/collections';
 import { queryDocuments, updateDocument } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 
 const PAGE_SIZE = 200;
 

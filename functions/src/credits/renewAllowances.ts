@@ -1,8 +1,8 @@
 import { openCreditLedger } from './creditLedger';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { toTimestamp } from '../firestore/collections';
 import { queryDocuments } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 
 const PAGE_SIZE = 100;
 

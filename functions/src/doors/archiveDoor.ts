@@ -2,11 +2,11 @@ import { DomainError, type CallableRequest, type CallableResponse } from '@solei
 
 import { createDoorGrantPageQuery, GRANT_PAGE_SIZE } from './doorGrantPages';
 import { addDoorAuditEntry, requireManagedDoor } from './managedDoors';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { queryDocuments, updateDocument } from '../firestore/documents';
 import { revokeGrants } from '../grants/reduceGrants';
 import { removeDoorFromRoom } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 
 /**
  * Archives the door in the transaction that revokes its last grant, so after an interruption the

@@ -12,7 +12,7 @@ import {
 
 import { addDoorAuditEntry, assertAssignableRoom } from './managedDoors';
 import { buildDoorBookingGrants } from '../bookings/doorBookingGrants';
-import { findDocument } from '../firestore/documents';
+import { countDocuments, findDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import { requireManager } from '../members/authorization';
 import { addDoorToRoom } from '../rooms/roomDoors';
@@ -54,8 +54,8 @@ export function createDoor(
 
 async function assertBelowDoorLimit(scope: TransactionScope, spaceId: string): Promise<void> {
   const { doors } = scope.collections;
-  const countQuery = doors.where('spaceId', '==', spaceId).where('archivedAt', '==', null).count();
-  const doorCount = (await scope.transaction.get(countQuery)).data().count;
+  const query = doors.where('spaceId', '==', spaceId).where('archivedAt', '==', null);
+  const doorCount = await countDocuments(scope, query);
   if (doorCount < MAX_DOORS_PER_SPACE) return;
   throw new DomainError(
     'door_limit',

@@ -1,5 +1,5 @@
 import {
-  DomainError,
+  assertDoorNotArchived,
   type CallableRequest,
   type CallableResponse,
   type Door,
@@ -8,13 +8,13 @@ import {
 import { createDoorGrantPageQuery, GRANT_PAGE_SIZE } from './doorGrantPages';
 import { addDoorAuditEntry, assertAssignableRoom, requireManagedDoor } from './managedDoors';
 import { buildDoorBookingGrants, listDoorBookingGrants } from '../bookings/doorBookingGrants';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { queryDocuments, requireDocument, updateDocument } from '../firestore/documents';
 import { selectChangedFields } from '../firestore/selectChangedFields';
 import { revokeGrants } from '../grants/reduceGrants';
 import { advanceDoorLockState } from '../locks/lockStates';
 import { addDoorToRoom, removeDoorFromRoom } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 
 export async function updateDoor(
@@ -23,9 +23,7 @@ export async function updateDoor(
 ): Promise<CallableResponse<'updateDoor'>> {
   await runTransaction(context, async (scope) => {
     const { door, manager } = await requireManagedDoor(scope, doorId);
-    if (door.archivedAt !== null) {
-      throw new DomainError('door_archived', `Door ${doorId} was archived at ${door.archivedAt}`);
-    }
+    assertDoorNotArchived(door);
     const changes = selectChangedFields(door, fields);
     if (changes.roomId) await assertAssignableRoom(scope, manager, changes.roomId);
     if (Object.keys(changes).length > 0) await saveDoorChanges(scope, door, changes);

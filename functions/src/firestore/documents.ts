@@ -69,6 +69,15 @@ export async function queryDocuments<Document>(
   return snapshot.docs.map((document) => document.data());
 }
 
+/** Billed as one read per 1,000 documents. */
+export async function countDocuments<Document>(
+  { transaction }: DocumentReader,
+  query: Query<Document>
+): Promise<number> {
+  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return snapshot.data().count;
+}
+
 /** Yields every result of `query` while holding at most `pageSize` documents in memory. */
 export async function* queryPages<Document>(
   query: Query<Document>,

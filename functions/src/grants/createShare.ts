@@ -13,7 +13,7 @@ import { listActiveDoorGrants } from './grantQueries';
 import { grantTexts } from './texts';
 import { requireDocument } from '../firestore/documents';
 import { requireActiveMember } from '../members/authorization';
-import { formatSmsName } from '../notifications/formatSmsName';
+import { formatSmsName } from '../messaging/formatSmsName';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 

@@ -1,8 +1,8 @@
 import { createLiveGrantQuery } from './grantQueries';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { toTimestamp } from '../firestore/collections';
 import { queryDocuments, updateDocument } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 
 const PAGE_SIZE = 200;
 

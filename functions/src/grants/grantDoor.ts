@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  assertDoorNotArchived,
   buildMemberGrant,
   DomainError,
   type CallableRequest,
@@ -24,9 +25,7 @@ export function grantDoor(
 ): Promise<CallableResponse<'grantDoor'>> {
   return runTransaction(context, async (scope) => {
     const { door } = await requireManagedDoor(scope, doorId);
-    if (door.archivedAt !== null) {
-      throw new DomainError('door_archived', `Door ${doorId} was archived at ${door.archivedAt}`);
-    }
+    assertDoorNotArchived(door);
     const [membership, doorGrants] = await Promise.all([
       requireDocument(scope, getMembershipReference(scope, door.spaceId, userId)),
       listActiveDoorGrants(scope, doorId, userId),

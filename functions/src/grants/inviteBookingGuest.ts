@@ -23,7 +23,7 @@ import { grantTexts } from './texts';
 import { requireOwnBooking } from '../bookings/bookingQueries';
 import { findDocuments, queryDocuments, requireDocument } from '../firestore/documents';
 import { requireActiveMember } from '../members/authorization';
-import { formatSmsName } from '../notifications/formatSmsName';
+import { formatSmsName } from '../messaging/formatSmsName';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
 

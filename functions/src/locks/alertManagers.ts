@@ -3,6 +3,7 @@ import type { Lock } from '@soleira/domain';
 import { getLockName } from './managedLocks';
 import { lockAlertTexts, type LockAlertTopic } from './texts';
 import { queryDocuments } from '../firestore/documents';
+import { createActiveManagerQuery } from '../members/authorization';
 import { notifyUser } from '../messaging/notifyUser';
 import type { TransactionScope } from '../runtime/transaction';
 
@@ -14,11 +15,9 @@ export async function alertManagers(
   lock: Lock,
   topic: LockAlertTopic
 ): Promise<void> {
-  const managerQuery = scope.collections.memberships
-    .where('spaceId', '==', lock.spaceId)
-    .where('role', '==', 'manager')
-    .where('status', '==', 'active')
-    .limit(MAX_ALERTED_MANAGER_COUNT);
+  const managerQuery = createActiveManagerQuery(scope, lock.spaceId).limit(
+    MAX_ALERTED_MANAGER_COUNT
+  );
   const [managers, doorName] = await Promise.all([
     queryDocuments({ firestore: scope.firestore }, managerQuery),
     getLockName(scope, lock),

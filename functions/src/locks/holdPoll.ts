@@ -7,7 +7,7 @@ import type { ServerContext } from '../runtime/context';
 import type { HttpResponse } from '../runtime/functionBuilder';
 
 /** What ended a held poll. */
-export interface PollUpdate {
+interface PollUpdate {
   commands?: RemoteCommand[];
   state?: LockState;
 }

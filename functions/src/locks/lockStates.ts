@@ -8,7 +8,7 @@ import {
 import { findDocument, findDocuments } from '../firestore/documents';
 import type { TransactionScope } from '../runtime/transaction';
 
-export interface LockStateChange extends LockStateAdditions {
+interface LockStateChange extends LockStateAdditions {
   doorId: string;
   spaceId: string;
 }

@@ -1,4 +1,4 @@
-import { DomainError, type AuditAction, type Lock } from '@soleira/domain';
+import { DomainError, type AuditAction, type AuditEntry, type Lock } from '@soleira/domain';
 
 import { requireLockCredentials } from './lockSecrets';
 import { advanceDoorLockState } from './lockStates';
@@ -35,7 +35,7 @@ export async function addLockAuditEntry(
   scope: ManagerScope,
   lock: Lock,
   action: AuditAction,
-  changes: Record<string, unknown> = { serial: lock.serial }
+  changes: AuditEntry['changes'] = { serial: lock.serial }
 ): Promise<void> {
   const targetName = await getLockName(scope, lock);
   addAuditEntry(scope, { spaceId: lock.spaceId, action, targetId: lock.id, targetName, changes });

@@ -1,14 +1,10 @@
-import {
-  DomainError,
-  listChangedSettings,
-  type CallableRequest,
-  type CallableResponse,
-} from '@soleira/domain';
+import { DomainError, type CallableRequest, type CallableResponse } from '@soleira/domain';
 
 import { advanceDoorLockState } from './lockStates';
 import { addLockAuditEntry, assertLockNotRemoved, requireManagedLock } from './managedLocks';
 import { signLockState, signReceiptAcknowledgement } from './signedRecords';
 import { updateDocument } from '../firestore/documents';
+import { selectChangedFields } from '../firestore/selectChangedFields';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction } from '../runtime/transaction';
 
@@ -29,12 +25,9 @@ export function updateLockSettings(
       ...settings,
       setupCompletedAt: lock.setupCompletedAt ?? scope.now,
     });
-    const changedEntries = listChangedSettings(lock, settings).map((name) => [
-      name,
-      settings[name],
-    ]);
-    if (changedEntries.length > 0) {
-      await addLockAuditEntry(scope, lock, 'lock_updated', Object.fromEntries(changedEntries));
+    const changes = selectChangedFields(lock, settings);
+    if (Object.keys(changes).length > 0) {
+      await addLockAuditEntry(scope, lock, 'lock_updated', changes);
     }
 
     const signer = { lock: { ...lock, ...settings }, lockSecret };

@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { formatPhone, MINUTE_MS } from '@soleira/domain';
+import { formatPhone, toWallClock } from '@soleira/domain';
 import Papa from 'papaparse';
 
 /** A `number` is written as it is; a `string` is escaped if a spreadsheet would evaluate it. */
@@ -26,7 +25,7 @@ export function formatCsvRows(rows: CsvCell[][]): string {
 
 /** `2027-03-01 09:00:00` in `timezone`: the one form that Excel reads as a date in every locale. */
 export function formatCsvTime(time: number, timezone: string): string {
-  const wallClock = new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
+  const wallClock = toWallClock(time, timezone);
   return wallClock.toISOString().slice(0, 'yyyy-mm-ddThh:mm:ss'.length).replace('T', ' ');
 }
 

@@ -13,11 +13,11 @@ import { addAuditEntry } from './addAuditEntry';
 import { BYTE_ORDER_MARK, formatCsvRows, formatCsvTime, type CsvCell } from './csv';
 import { EXPORT_TEXTS, type ExportTexts } from './texts';
 import { toTimestamp } from '../firestore/collections';
-import { findDocument, queryDocuments } from '../firestore/documents';
+import { countDocuments, findDocument, queryDocuments } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
+import { selectTimeRange } from '../firestore/selectTimeRange';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction } from '../runtime/transaction';
-import { countDocuments, selectTimeRange } from '../spaces/spaceQueries';
 
 export const EXPORT_PAGE_SIZE = 1000;
 
@@ -58,7 +58,7 @@ export async function exportPage<
     timeField,
     request
   );
-  const totalRowCount = cursor ? null : await requireExportableRowCount(rangeQuery);
+  const totalRowCount = cursor ? null : await requireExportableRowCount(context, rangeQuery);
   await auditExport(context, request, action);
 
   const pageQuery = cursor
@@ -82,8 +82,11 @@ export async function exportPage<
   };
 }
 
-async function requireExportableRowCount<Document>(query: Query<Document>): Promise<number> {
-  const rowCount = await countDocuments(query.limit(MAX_EXPORT_ROWS + 1));
+async function requireExportableRowCount<Document>(
+  context: CallerContext,
+  query: Query<Document>
+): Promise<number> {
+  const rowCount = await countDocuments(context, query.limit(MAX_EXPORT_ROWS + 1));
   if (rowCount === 0) {
     throw new DomainError('export_empty', 'The range from startsAt to endsAt has no rows');
   }

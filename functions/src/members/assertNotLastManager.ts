@@ -1,5 +1,6 @@
 import { DomainError, isActiveManager, type Membership } from '@soleira/domain';
 
+import { createActiveManagerQuery } from './authorization';
 import { queryDocuments } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 
@@ -11,11 +12,7 @@ export async function assertNotLastManager(
   if (!isActiveManager(membership)) return;
 
   const { spaceId, spaceName, userId } = membership;
-  const managerQuery = context.collections.memberships
-    .where('spaceId', '==', spaceId)
-    .where('role', '==', 'manager')
-    .where('status', '==', 'active')
-    .limit(2);
+  const managerQuery = createActiveManagerQuery(context, spaceId).limit(2);
   const managers = await queryDocuments(context, managerQuery);
   if (managers.every((manager) => manager.userId === userId)) {
     throw new DomainError(

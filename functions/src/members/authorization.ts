@@ -1,5 +1,5 @@
 import { DomainError, getMembershipId, isActiveManager, type Membership } from '@soleira/domain';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 
 import { findDocument } from '../firestore/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
@@ -10,6 +10,16 @@ export function getMembershipReference(
   userId: string
 ): DocumentReference<Membership> {
   return context.collections.memberships.doc(getMembershipId(spaceId, userId));
+}
+
+export function createActiveManagerQuery(
+  context: ServerContext,
+  spaceId: string
+): Query<Membership> {
+  return context.collections.memberships
+    .where('spaceId', '==', spaceId)
+    .where('role', '==', 'manager')
+    .where('status', '==', 'active');
 }
 
 export function findCallerMembership(

@@ -18,7 +18,7 @@ import { memberTexts } from './texts';
 import { addUser } from '../accounts/userRegistry';
 import { startAllowance } from '../credits/creditLedger';
 import { findDocuments, requireDocument } from '../firestore/documents';
-import { formatSmsName } from '../notifications/formatSmsName';
+import { formatSmsName } from '../messaging/formatSmsName';
 import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 

@@ -17,10 +17,10 @@ interface EndpointParameters {
 
 export function createHttpSmsSender(endpoint: EndpointParameters): SmsSender {
   function assertConfigured(): void {
-    if (endpoint.url.value() === '') {
-      throw new DomainError('sms_not_configured', `Parameter ${endpoint.url.name} is not set`);
-    }
-    assertHttpsUrl(endpoint.url);
+    const { url } = endpoint;
+    if (isHttpsUrl(url)) return;
+    const problem = url.value() === '' ? 'is not set' : 'must be an https URL';
+    throw new DomainError('sms_not_configured', `Parameter ${url.name} ${problem}`);
   }
 
   return {
@@ -41,14 +41,14 @@ export function createHttpPushSender(endpoint: EndpointParameters): PushSender {
   };
 }
 
-function assertHttpsUrl(url: Parameter): void {
-  if (!url.value().startsWith('https://')) {
-    throw new Error(`Parameter ${url.name} must be an https URL, received "${url.value()}"`);
-  }
+function isHttpsUrl(url: Parameter): boolean {
+  return url.value().startsWith('https://');
 }
 
 async function postJson({ url, secret }: EndpointParameters, body: object): Promise<void> {
-  assertHttpsUrl(url);
+  if (!isHttpsUrl(url)) {
+    throw new Error(`Parameter ${url.name} must be an https URL, received "${url.value()}"`);
+  }
   const response = await fetch(url.value(), {
     method: 'POST',
     headers: { authorization: `Bearer ${secret.value()}`, 'content-type': 'application/json' },

@@ -12,6 +12,7 @@ import {
 import { deriveDeviceKey, encodeBase64, NONCE_LENGTH, signOpenToken } from '@soleira/lock-protocol';
 
 import { findDocuments, queryDocuments } from '../firestore/documents';
+import { createActiveGrantQuery } from '../grants/grantQueries';
 import { findLockCredentials } from '../locks/lockSecrets';
 import { generateRandomBytes } from '../locks/randomBytes';
 import { buildReceiptCursor, signLockState, type LockSigner } from '../locks/signedRecords';
@@ -33,10 +34,7 @@ export async function issueOpenTokens(context: CallerContext): Promise<TokenResp
   const now = context.getTime();
   const activeGrants = await queryDocuments(
     context,
-    context.collections.grants
-      .where('userId', '==', caller.userId)
-      .where('status', '==', 'active')
-      .limit(MAX_GRANT_COUNT)
+    createActiveGrantQuery(context, caller.userId).limit(MAX_GRANT_COUNT)
   );
   const installedLocks = await loadInstalledLocks(context, activeGrants);
 

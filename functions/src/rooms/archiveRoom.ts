@@ -5,10 +5,10 @@ import { requireManagedRoom } from './roomQueries';
 import { addRoomAuditEntry } from './roomWrites';
 import { createUpcomingBookingQuery } from '../bookings/bookingQueries';
 import { cancelBookingPage, CANCELLATION_PAGE_SIZE } from '../bookings/cancellation';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { updateDocument } from '../firestore/documents';
 import { deletePhoto } from '../photos/photoStore';
 import type { CallerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 import type { TransactionScope } from '../runtime/transaction';
 
 /**

@@ -12,11 +12,11 @@ import { addRoomAuditEntry } from './roomWrites';
 import { createUpcomingBookingQuery } from '../bookings/bookingQueries';
 import { overwriteSlots } from '../bookings/bookingSlots';
 import { cancelBookingPage, CANCELLATION_PAGE_SIZE } from '../bookings/cancellation';
-import { runPagedTransactions } from '../bookings/runPagedTransactions';
 import { toTimestamp } from '../firestore/collections';
 import { findDocument, queryDocuments } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import type { CallerContext } from '../runtime/context';
+import { runPagedTransactions } from '../runtime/runPagedTransactions';
 import type { TransactionScope } from '../runtime/transaction';
 
 /** Creates the block in the transaction that cancels the last booking that overlaps it. */

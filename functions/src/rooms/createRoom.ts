@@ -9,7 +9,7 @@ import {
 } from '@soleira/domain';
 
 import { addRoomAuditEntry } from './roomWrites';
-import { findDocument } from '../firestore/documents';
+import { countDocuments, findDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import { requireManager } from '../members/authorization';
 import type { CallerContext } from '../runtime/context';
@@ -47,8 +47,7 @@ async function assertBelowRoomLimit(scope: TransactionScope, spaceId: string): P
   const query = scope.collections.rooms
     .where('spaceId', '==', spaceId)
     .where('archivedAt', '==', null);
-  const snapshot = await scope.transaction.get(query.count());
-  if (snapshot.data().count >= MAX_ROOMS_PER_SPACE) {
+  if ((await countDocuments(scope, query)) >= MAX_ROOMS_PER_SPACE) {
     const message = `Space ${spaceId} already has the maximum of ${MAX_ROOMS_PER_SPACE} rooms`;
     throw new DomainError('room_limit', message, { maxRooms: MAX_ROOMS_PER_SPACE });
   }

@@ -6,7 +6,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { addUser, findUserByPhone } from '../accounts/userRegistry';
 import { createCollections } from '../firestore/collections';
 
-export interface NewSpace extends Pick<Space, 'name' | 'kind' | 'timezone'> {
+interface NewSpace extends Pick<Space, 'name' | 'kind' | 'timezone'> {
   /** E.164. */
   managerPhone: string;
   managerName: string;

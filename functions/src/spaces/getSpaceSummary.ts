@@ -5,8 +5,8 @@ import {
   type CallableResponse,
 } from '@soleira/domain';
 
-import { countDocuments, selectTimeRange } from './spaceQueries';
-import { queryDocuments } from '../firestore/documents';
+import { countDocuments, queryDocuments } from '../firestore/documents';
+import { selectTimeRange } from '../firestore/selectTimeRange';
 import { requireManager } from '../members/authorization';
 import type { CallerContext } from '../runtime/context';
 
@@ -36,11 +36,11 @@ export async function getSpaceSummary(
     activeShareCount,
     [lastAnnouncement],
   ] = await Promise.all([
-    countDocuments(selectTimeRange(openings, 'at', today)),
-    countDocuments(selectTimeRange(uncancelledBookings, 'startsAt', today)),
-    countDocuments(members.where('status', '==', 'active')),
-    countDocuments(members.where('status', '==', 'suspended')),
-    countDocuments(activeShares),
+    countDocuments(context, selectTimeRange(openings, 'at', today)),
+    countDocuments(context, selectTimeRange(uncancelledBookings, 'startsAt', today)),
+    countDocuments(context, members.where('status', '==', 'active')),
+    countDocuments(context, members.where('status', '==', 'suspended')),
+    countDocuments(context, activeShares),
     queryDocuments(
       context,
       announcements.where('spaceId', '==', spaceId).orderBy('createdAt', 'desc').limit(1)

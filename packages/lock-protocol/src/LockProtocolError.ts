@@ -1,4 +1,4 @@
-export type LockProtocolErrorCode =
+type LockProtocolErrorCode =
   /** The bytes do not follow the format. */
   | 'malformed_message'
   | 'unsupported_version'

@@ -30,7 +30,7 @@ export function findCancellationViolation(
     const message = `Booking ${booking.id} started at ${booking.startsAt}; call endBooking`;
     return new DomainError('booking_started', message);
   }
-  return findStatusViolation(booking, now);
+  return findBookingStatusViolation(booking, now);
 }
 
 export function findEarlyEndViolation(booking: Booking, now: number): DomainError | null {
@@ -38,7 +38,7 @@ export function findEarlyEndViolation(booking: Booking, now: number): DomainErro
     const message = `Booking ${booking.id} starts at ${booking.startsAt}; call cancelBooking`;
     return new DomainError('booking_not_started', message);
   }
-  return findStatusViolation(booking, now);
+  return findBookingStatusViolation(booking, now);
 }
 
 /** Returns the first rule that moving the end to `endsAt` violates. Ignores credits and conflicts. */
@@ -54,7 +54,7 @@ export function findExtensionViolation(
   }
   const extendedInterval = { startsAt: booking.startsAt, endsAt };
   return (
-    findStatusViolation(booking, now) ??
+    findBookingStatusViolation(booking, now) ??
     findDurationViolation(extendedInterval) ??
     findAlignmentViolation(extendedInterval, space.timezone) ??
     findHoursViolation(space, { startsAt: booking.endsAt, endsAt })
@@ -79,7 +79,7 @@ export function listExtensionEnds(
   return ends;
 }
 
-function findStatusViolation(booking: Booking, now: number): DomainError | null {
+export function findBookingStatusViolation(booking: Booking, now: number): DomainError | null {
   const status = getBookingStatus(booking, now);
   if (status === 'confirmed') return null;
   return new DomainError(`booking_${status}`, `Booking ${booking.id} is ${status}`);

@@ -1,6 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-
-import { DAY_MS, MINUTE_MS, type TimeInterval } from '../common/time';
+import { DAY_MS, MINUTE_MS, toWallClock, type TimeInterval } from '../common/time';
 import type { Space } from '../spaces/space';
 
 export const SLOT_MINUTES = 30;
@@ -38,9 +36,4 @@ export function isSlotInBookableHours(space: SpaceHours, slotStart: number): boo
 
 export function isLocalMidnight(time: number, timezone: string): boolean {
   return toWallClock(time, timezone).getTime() % DAY_MS === 0;
-}
-
-/** A Date whose UTC fields show the wall clock of `timezone` at `time`. */
-function toWallClock(time: number, timezone: string): Date {
-  return new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
 }

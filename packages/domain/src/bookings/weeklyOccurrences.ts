@@ -1,9 +1,8 @@
 import { hasTakenSlot, type TakenSlotStarts } from './availability';
 import { BOOKING_HORIZON_DAYS, findHoursViolation, isWithinBookingHorizon } from './limits';
 import type { SpaceHours } from './slots';
-import { addLocalDays, type TimeInterval } from '../common/time';
+import { addLocalDays, DAYS_PER_WEEK, type TimeInterval } from '../common/time';
 
-const DAYS_PER_WEEK = 7;
 export const MAX_WEEKLY_OCCURRENCES = Math.floor(BOOKING_HORIZON_DAYS / DAYS_PER_WEEK) + 1;
 
 export interface WeeklyOccurrence extends TimeInterval {

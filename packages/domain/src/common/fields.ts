@@ -15,6 +15,9 @@ export const integerField = number().required().integer();
 export const booleanField = boolean().required();
 /** Stored text, which may be empty. A request field adds its own `max`. */
 export const textField = string().defined();
+export const trimmedTextField = string().transform((value: unknown) =>
+  typeof value === 'string' ? value.trim() : value
+);
 export const nameField = string()
   .transform((value: unknown) => (typeof value === 'string' ? normalizeName(value) : value))
   .required()

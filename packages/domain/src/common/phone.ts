@@ -11,7 +11,7 @@ const LEGACY_BRAZILIAN_MOBILE_PATTERN = /^(?:0\d{2}|0|55)?([1-9]{2})([6-9]\d{7})
 /** A number as typed. Handlers pass it to `requireMobilePhone`. */
 export const phoneField = string().required().max(MAX_PHONE_LENGTH);
 
-export type PhoneParseResult =
+type PhoneParseResult =
   { isValid: true; phone: string } | { isValid: false; reason: 'invalid_phone' | 'landline_phone' };
 
 /** Converts a number as people type, dial or paste it to E.164, if it can receive SMS. */

@@ -1,4 +1,4 @@
-import { TZDate, tz } from '@date-fns/tz';
+import { TZDate, tz, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
@@ -6,6 +6,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
+export const DAYS_PER_WEEK = 7;
 
 /** Half-open: includes `startsAt`, excludes `endsAt`. */
 export interface TimeInterval {
@@ -50,4 +51,9 @@ export function setLocalMinute(time: number, minuteOfDay: number, timezone: stri
 /** 0 is Sunday. */
 export function getLocalWeekday(time: number, timezone: string): number {
   return new TZDate(time, timezone).getDay();
+}
+
+/** A Date whose UTC fields show the wall clock of `timezone` at `time`. */
+export function toWallClock(time: number, timezone: string): Date {
+  return new Date(time + tzOffset(timezone, new Date(time)) * MINUTE_MS);
 }

@@ -1,16 +1,14 @@
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import type { ErrorCode } from '../common/DomainError';
-import { idField, integerField } from '../common/fields';
+import { idField, integerField, trimmedTextField } from '../common/fields';
 
 /** The limit of one adjustment and of a monthly allowance. */
 export const MAX_CREDIT_MINUTES = 10_000 * 60;
 export const MAX_MANAGER_NOTE_LENGTH = 200;
 
 /** A manager's explanation to a member, which the statement shows. */
-export const managerNoteField = string()
-  .transform((value: unknown) => (typeof value === 'string' ? value.trim() : value))
-  .max(MAX_MANAGER_NOTE_LENGTH);
+export const managerNoteField = trimmedTextField.max(MAX_MANAGER_NOTE_LENGTH);
 
 export const creditRequestSchemas = {
   adjustCredits: object({

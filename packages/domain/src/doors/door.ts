@@ -1,5 +1,6 @@
 import { object, type InferType } from 'yup';
 
+import { DomainError } from '../common/DomainError';
 import { booleanField, idField, textField, timeField } from '../common/fields';
 
 /** Archived doors do not count. */
@@ -33,4 +34,10 @@ export function buildDoor(
   fields: Pick<Door, 'id' | 'spaceId' | 'name' | 'createdAt'> & Partial<Door>
 ): Door {
   return { ...DEFAULT_DOOR_FIELDS, lockId: null, archivedAt: null, ...fields };
+}
+
+export function assertDoorNotArchived(door: Door): void {
+  if (door.archivedAt !== null) {
+    throw new DomainError('door_archived', `Door ${door.id} was archived at ${door.archivedAt}`);
+  }
 }

@@ -3,7 +3,7 @@ import { planShare, type SharePlan } from './planShare';
 import { getEffectiveStatus, isGrantLive } from './validity';
 import { getAccessWindow, isBookerGrant } from '../bookings/access';
 import type { Booking } from '../bookings/booking';
-import { getBookingStatus } from '../bookings/lifecycle';
+import { findBookingStatusViolation } from '../bookings/lifecycle';
 import { groupItems } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import type { Door } from '../doors/door';
@@ -80,10 +80,8 @@ export function findGuestLimitViolation(
   guestCount: number,
   now: number
 ): DomainError | null {
-  const status = getBookingStatus(booking, now);
-  if (status !== 'confirmed') {
-    return new DomainError(`booking_${status}`, `Booking ${booking.id} is ${status}`);
-  }
+  const statusViolation = findBookingStatusViolation(booking, now);
+  if (statusViolation) return statusViolation;
   if (guestCount < getMaxGuestCount(room)) return null;
   const { id, capacity } = room;
   const message = `Room ${id} has capacity ${capacity}, taken by the booker and ${guestCount} guests`;

@@ -1,8 +1,7 @@
 import type { WeeklySchedule } from './schedule';
 import { removeDuplicates } from '../common/arrays';
-import { MINUTES_PER_DAY } from '../common/time';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../common/time';
 
-const DAYS_PER_WEEK = 7;
 /** A window lasts at most 24 h, so it can overlap only those that start on these days. */
 const ADJACENT_DAY_OFFSETS = [0, -1, 1];
 

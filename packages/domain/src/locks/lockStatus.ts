@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../common/time';
 
 export const LOCK_OFFLINE_TIMEOUT_MS = 5 * MINUTE_MS;
 
-export type LockStatus = 'setup_incomplete' | 'online' | 'offline' | 'bluetooth_only';
+type LockStatus = 'setup_incomplete' | 'online' | 'offline' | 'bluetooth_only';
 
 function isRecentContact(contactAt: number | null, now: number): boolean {
   return contactAt !== null && now - contactAt < LOCK_OFFLINE_TIMEOUT_MS;

@@ -5,7 +5,7 @@ const MAX_GAP_COUNT = 1000;
 
 /** Which of a lock's receipts the server has. */
 export type ReceiptLog = Pick<Lock, 'lastReceiptSequence' | 'receiptGaps'>;
-export type ReceiptGap = Lock['receiptGaps'][number];
+type ReceiptGap = Lock['receiptGaps'][number];
 
 function containsSequence(gap: ReceiptGap, sequence: number): boolean {
   return gap.firstSequence <= sequence && sequence <= gap.lastSequence;

@@ -9,7 +9,7 @@ import type { Membership } from '../members/membership';
 import type { Room } from '../rooms/room';
 import type { Space } from '../spaces/space';
 
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'space_updated',
   'member_added',
   'member_updated',
@@ -39,7 +39,7 @@ export const AUDIT_ACTIONS = [
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
 /** Every value that an action may record. */
-export interface AuditValues
+interface AuditValues
   extends
     DoorFields,
     LockSettings,

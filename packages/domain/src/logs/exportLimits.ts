@@ -1,7 +1,7 @@
 import { DomainError } from '../common/DomainError';
 import { addLocalDays, type TimeInterval } from '../common/time';
 
-export const MAX_EXPORT_DAYS = 366;
+const MAX_EXPORT_DAYS = 366;
 /** The phone holds the whole file in memory: about 12 MB at this count. */
 export const MAX_EXPORT_ROWS = 100_000;
 

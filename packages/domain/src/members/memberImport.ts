@@ -7,7 +7,7 @@ export const IMPORT_TIMEOUT_MS = 9 * MINUTE_MS;
 /** Joins `details.sheetNames` of `import_sheet_ambiguous`. A sheet's name cannot contain `/`. */
 export const SHEET_NAME_SEPARATOR = ' / ';
 
-export type ImportRowStatus = 'new' | 'existing' | 'invalid';
+type ImportRowStatus = 'new' | 'existing' | 'invalid';
 
 export type PhoneCellReason =
   'missing_phone' | 'invalid_phone' | 'landline_phone' | 'rounded_phone' | 'multiple_phones';

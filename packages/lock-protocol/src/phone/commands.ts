@@ -6,12 +6,12 @@ import type { Command, CommandResult, LockDenialReason, WifiStatus } from '../me
 import type { Settings } from '../messages/settings';
 import { encodeOpenToken, type SignedOpenToken } from '../messages/tokens';
 
-export interface OpenCredentials {
+interface OpenCredentials {
   token: SignedOpenToken;
   deviceKey: string;
 }
 
-export interface SetupCredentials {
+interface SetupCredentials {
   setupToken: string;
   deviceKey: string;
 }

@@ -7,7 +7,7 @@ export interface StateDelivery {
   signedState: string | null;
 }
 
-export interface ReceiptBatch {
+interface ReceiptBatch {
   receipts: string[];
   /** The lock's sealed report of its state version and settings. */
   report: string;

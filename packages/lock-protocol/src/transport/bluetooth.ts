@@ -13,7 +13,7 @@ export const REQUEST_CHARACTERISTIC_UUID = '8d1c0002-6b7a-4f0e-9c53-2e5a7d41b9f6
 /** The lock notifies packets on it, starting with its greeting when the phone subscribes. */
 export const RESPONSE_CHARACTERISTIC_UUID = '8d1c0003-6b7a-4f0e-9c53-2e5a7d41b9f6';
 
-export const MIN_MTU = 23;
+const MIN_MTU = 23;
 export const PREFERRED_MTU = 247;
 const ATT_HEADER_LENGTH = 3;
 const BLE_ID_LENGTH = 6;

@@ -9,7 +9,7 @@ export const LOCAL_CONNECTIONS_PATH = '/v1/connections';
 const CONNECTION_RESPONSE_PATTERN = /^([0-9a-f]{32})\n(\S+)$/;
 
 /** POSTs `body` as `text/plain` to `path` on one lock. Rejects unless the status is 200. */
-export type PostText = (path: string, body: string, signal: AbortSignal) => Promise<string>;
+type PostText = (path: string, body: string, signal: AbortSignal) => Promise<string>;
 
 export function getAccessPointSsid(serial: string): string {
   return `Soleira-${serial}`;

@@ -1,5 +1,5 @@
-import type { ServerContext } from '../runtime/context';
-import { runTransaction, type TransactionScope } from '../runtime/transaction';
+import type { ServerContext } from './context';
+import { runTransaction, type TransactionScope } from './transaction';
 
 /**
  * Repeats `processPage`, which returns how many documents it processed, in one transaction after

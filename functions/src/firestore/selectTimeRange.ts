@@ -1,7 +1,7 @@
 import type { TimeInterval } from '@soleira/domain';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 
-import { toTimestamp } from '../firestore/collections';
+import { toTimestamp } from './collections';
 
 /**
  * The results of `query` within the interval, latest first. The bounds are cursors, because
@@ -17,9 +17,4 @@ export function selectTimeRange<Document>(
     .orderBy(FieldPath.documentId(), 'desc')
     .startAfter(toTimestamp(endsAt))
     .endAt(toTimestamp(startsAt));
-}
-
-/** Billed as one read per 1,000 documents. */
-export async function countDocuments<Document>(query: Query<Document>): Promise<number> {
-  return (await query.count().get()).data().count;
 }
