@@ -1,8 +1,8 @@
-import { expectNoEffects } from './expectNoEffects';
 import { POLICIES } from './policies';
 import { insertMember, insertSpace } from '../../../dev/fixtures/documents';
 import { insertSampleSpace } from '../../../dev/fixtures/sampleCalls';
 import { buildValidCall } from '../../support/buildValidCall';
+import { expectNoEffects } from '../../support/expectNoEffects';
 import { createTestServer, expectRefusal } from '../../support/testServer';
 
 const CALLER_FACTORIES = {

@@ -1,7 +1,7 @@
-import { expectNoEffects } from './expectNoEffects';
 import { insertMembership } from '../../../dev/fixtures/documents';
 import { insertSampleSpace } from '../../../dev/fixtures/sampleCalls';
 import { buildValidCall } from '../../support/buildValidCall';
+import { expectNoEffects } from '../../support/expectNoEffects';
 import { createTestServer, expectRefusal } from '../../support/testServer';
 
 /** `manager` manages this space too, so only a comparison of the spaces can refuse its ids. */

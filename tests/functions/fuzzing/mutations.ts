@@ -48,7 +48,7 @@ function applyChange(value, change) {
   }
 }
 
-export function changeField(value, [key, ...remainingPath], change) {
+function changeField(value, [key, ...remainingPath], change) {
   if (key === undefined) return applyChange(value, change);
   const copy = Array.isArray(value) ? [...value] : { ...value };
   copy[key] = changeField(value[key], remainingPath, change);

@@ -28,14 +28,14 @@ export async function createMeetingScenario({ entranceFields = {}, roomDoorField
     booking,
     listGuestGrants: () => scenario.listUserDocuments('grants', guest),
 
-    async inviteGuest(fields = {}, caller = member) {
+    async inviteGuest(fields = {}) {
       const request = {
         requestId: randomUUID(),
         bookingId: booking.id,
         inviteePhone: guest.phone,
         ...fields,
       };
-      return (await server.callAs(caller, 'inviteBookingGuest', request)).grantId;
+      return (await server.callAs(member, 'inviteBookingGuest', request)).grantId;
     },
 
     /** The caller's keys to the entrance and to the room, each with its lock's simulator. */

@@ -75,14 +75,3 @@ export async function createShareChainScenario() {
       ),
   };
 }
-
-/** The update time of every document, by path. */
-export async function readDocumentVersions({ firestore }) {
-  const snapshots = await Promise.all(
-    (await firestore.listCollections()).map((collection) => collection.get())
-  );
-  const documents = snapshots.flatMap(({ docs }) => docs);
-  return Object.fromEntries(
-    documents.map(({ ref, updateTime }) => [ref.path, updateTime.valueOf()])
-  );
-}

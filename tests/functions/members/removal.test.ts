@@ -2,9 +2,17 @@ import { HOUR_MS } from '@soleira/domain';
 
 import { createMemberScenario, createShareChainScenario } from './memberScenario';
 import { insertBooking, insertCredits } from '../../../dev/fixtures/bookings';
-import { insertMember, insertRoom, insertShare, insertUser } from '../../../dev/fixtures/documents';
+import {
+  insertMember,
+  insertMembership,
+  insertRoom,
+  insertShare,
+  insertSpace,
+  insertUser,
+} from '../../../dev/fixtures/documents';
 import { failTransaction } from '../../support/failTransaction';
 import { expectRefusal } from '../../support/testServer';
+import { parseInterval } from '../bookings/bookingScenario';
 
 const REMOVAL = { status: 'removed' };
 
@@ -59,6 +67,22 @@ describe('removing a member', () => {
 
     expect(await server.listDocuments('bookings')).toMatchObject([{ status: 'cancelled' }]);
     expect(await readMembership(member)).toMatchObject({ creditMinutes: 120 });
+  });
+
+  it("cancels neither another member's booking nor theirs in another space", async () => {
+    const { server, space, manager, member, updateMember } = await createBookedScenario();
+    const otherSpace = await insertSpace(server);
+    const otherMember = await insertMembership(server, otherSpace, member);
+    const interval = parseInterval('10:00-11:00');
+    await insertBooking(server, otherMember, await insertRoom(server, otherSpace), interval);
+    await insertBooking(server, manager, await insertRoom(server, space), interval);
+
+    await updateMember(member, REMOVAL);
+
+    const bookings = await server.listDocuments('bookings');
+    expect(bookings.filter(({ status }) => status === 'cancelled')).toMatchObject([
+      { userId: member.userId, spaceId: space.id },
+    ]);
   });
 
   it('completes with one refund when run again after a failure', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { insertMember, insertRoom, insertSpace } from '../../../dev/fixtures/documents';
+import { insertRoom } from '../../../dev/fixtures/documents';
 import { expectRefusal } from '../../support/testServer';
 import { createBookingScenario } from '../bookings/bookingScenario';
 

@@ -1,4 +1,4 @@
-import { listAllDocuments } from '../../support/listAllDocuments';
+import { listAllDocuments } from './listAllDocuments';
 
 async function readServerState(server) {
   const documents = await listAllDocuments(server);
