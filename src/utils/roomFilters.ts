@@ -1,5 +1,5 @@
 import {
-  normalizeSearchText,
+  foldCaseAndAccents,
   removeDuplicateResources,
   removeDuplicates,
   type Room,
@@ -30,11 +30,11 @@ export function hasRoomFilters({ isFreeNow, minCapacity, resources }: RoomFilter
 }
 
 export function matchesRoomFilters(room: ListedRoom, filters: RoomFilters): boolean {
-  const roomResources = room.resources.map(normalizeSearchText);
+  const roomResources = room.resources.map(foldCaseAndAccents);
   return (
     (!filters.isFreeNow || room.availability?.status === 'free') &&
     room.capacity >= (filters.minCapacity ?? 0) &&
-    filters.resources.every((resource) => roomResources.includes(normalizeSearchText(resource)))
+    filters.resources.every((resource) => roomResources.includes(foldCaseAndAccents(resource)))
   );
 }
 

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { useLocale } from '../../hooks/useLocale';
 import { sortByName } from '../../utils/text';
-import { BottomSheet, CheckRow, SearchInput, Typography } from '../ui';
+import { BottomSheet, ChoiceRow, SearchInput, Typography } from '../ui';
 
 /** Hermes has no `Intl.DisplayNames`. A country with several names lists the usual one first. */
 const COUNTRY_NAMES: Record<Locale, Record<string, string | string[]>> = {
@@ -57,7 +57,7 @@ export function CountrySheet({ country, onChange, onClose }: CountrySheetProps) 
             </Typography>
           }
           renderItem={({ item }) => (
-            <CheckRow
+            <ChoiceRow
               role="radio"
               title={item.label}
               isChecked={item.code === country}

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@soleira/domain';
+import { foldCaseAndAccents } from '@soleira/domain';
 import { configureWifi, scanWifiNetworks } from '@soleira/lock-protocol/phone';
 import { object, string, type InferType } from 'yup';
 
@@ -30,7 +30,7 @@ export type WifiNetwork = InferType<typeof wifiNetworkSchema>;
 export function resolveSsid(typedSsid: string, scannedSsids: string[]): string {
   if (scannedSsids.includes(typedSsid)) return typedSsid;
   const [match, ...otherMatches] = scannedSsids.filter(
-    (ssid) => normalizeSearchText(ssid) === normalizeSearchText(typedSsid)
+    (ssid) => foldCaseAndAccents(ssid) === foldCaseAndAccents(typedSsid)
   );
   return match !== undefined && otherMatches.length === 0 ? match : typedSsid.trim();
 }

@@ -1,6 +1,6 @@
 import { removeDuplicates } from '../common/arrays';
 import { parsePhone } from '../common/phone';
-import { normalizeSearchText } from '../common/searchText';
+import { foldCaseAndAccents } from '../common/searchText';
 
 const PHONE_TOKEN_LENGTH = 4;
 const MAX_QUERY_TOKEN_COUNT = 12;
@@ -15,7 +15,7 @@ export function buildMemberIdentity(displayName: string, phone: string) {
     ...listPhoneTokens(phone),
   ];
   const searchTokens: SearchTokens = Object.fromEntries(tokens.map((token) => [token, true]));
-  return { displayName, phone, sortName: normalizeSearchText(displayName), searchTokens };
+  return { displayName, phone, sortName: foldCaseAndAccents(displayName), searchTokens };
 }
 
 /** What remains on the memberships of a deleted account. */
@@ -32,7 +32,7 @@ export function listQueryTokens(searchText: string): string[] {
 
 /** The words of `text` in lower case, without accents or punctuation. */
 export function splitSearchWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return foldCaseAndAccents(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
 function listPrefixes(word: string): string[] {

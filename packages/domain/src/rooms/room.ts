@@ -3,7 +3,7 @@ import { object, type InferType } from 'yup';
 import { groupItems } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import { createListField, idField, integerField, textField, timeField } from '../common/fields';
-import { normalizeSearchText } from '../common/searchText';
+import { foldCaseAndAccents } from '../common/searchText';
 import type { Membership } from '../members/membership';
 
 /** Archived rooms do not count. */
@@ -31,7 +31,7 @@ export type Room = InferType<typeof roomSchema>;
 
 /** Of resources that differ only in letter case or accents, keeps the first. */
 export function removeDuplicateResources(resources: readonly string[]): string[] {
-  return [...groupItems(resources, normalizeSearchText).values()].map(([resource]) => resource);
+  return [...groupItems(resources, foldCaseAndAccents).values()].map(([resource]) => resource);
 }
 
 export function assertRoomNotArchived(room: Room): void {

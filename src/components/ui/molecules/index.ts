@@ -1,5 +1,5 @@
 export * from './Banner';
-export * from './CheckRow';
+export * from './ChoiceRow';
 export * from './FormTextInput';
 export * from './HorizontalScroller';
 export * from './ItemRow';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { CheckRow, type SelectOption } from '../molecules';
+import { ChoiceRow, type SelectOption } from '../molecules';
 import { BottomSheet } from './BottomSheet';
 
 interface OptionSheetProps<Value> {
@@ -23,7 +23,7 @@ export function OptionSheet<Value extends string | number | null>({
     <BottomSheet title={title} onClose={onClose}>
       <View role="radiogroup" className="-mx-4">
         {options.map((option) => (
-          <CheckRow
+          <ChoiceRow
             key={String(option.value)}
             role="radio"
             title={option.label}

@@ -6,7 +6,7 @@ import { Page } from '../../../components/Page';
 import {
   Banner,
   Button,
-  CheckRow,
+  ChoiceRow,
   LabeledField,
   ProgressBar,
   RowGroup,
@@ -58,7 +58,7 @@ export function ExportsScreen({ route }: ScreenProps<'Exports'>) {
       <LabeledField label={t('exports.content')}>
         <RowGroup>
           {EXPORT_NAMES[spaceKind].map((name) => (
-            <CheckRow
+            <ChoiceRow
               key={name}
               role="radio"
               icon={EXPORT_ICONS[name]}

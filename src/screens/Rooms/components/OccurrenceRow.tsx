@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge, CheckRow, ItemRow } from '../../../components/ui';
+import { Badge, ChoiceRow, ItemRow } from '../../../components/ui';
 import type { OccurrencePreview } from '../../../hooks/bookings/useWeeklyBooking';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { capitalizeText } from '../../../utils/text';
@@ -22,7 +22,7 @@ export function OccurrenceRow({ occurrence, timezone, isDisabled, onToggle }: Oc
 
   if (status === 'free') {
     return (
-      <CheckRow title={title} isChecked={isSelected} isDisabled={isDisabled} onPress={onToggle} />
+      <ChoiceRow title={title} isChecked={isSelected} isDisabled={isDisabled} onPress={onToggle} />
     );
   }
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LoadStatus } from '../../../../components/LoadStatus';
-import { BottomSheet, CheckRow, SearchInput, StatusMessage } from '../../../../components/ui';
+import { BottomSheet, ChoiceRow, SearchInput, StatusMessage } from '../../../../components/ui';
 import type { People } from '../../../../hooks/manager/usePeople';
 import { useMemberList } from '../../../../hooks/members/useMemberList';
 import { joinCaption } from '../../../../utils/text';
@@ -70,7 +70,7 @@ export function PersonFilterSheet({
           data={options}
           keyExtractor={({ userId }) => String(userId)}
           renderItem={({ item: { userId, ...texts } }) => (
-            <CheckRow
+            <ChoiceRow
               {...texts}
               role="radio"
               isChecked={userId === selectedUserId}

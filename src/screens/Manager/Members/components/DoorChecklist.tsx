@@ -1,6 +1,6 @@
 import type { Door } from '@soleira/domain';
 
-import { CheckRow, RowGroup } from '../../../../components/ui';
+import { ChoiceRow, RowGroup } from '../../../../components/ui';
 
 interface DoorChecklistProps {
   doors: Door[];
@@ -18,7 +18,7 @@ export function DoorChecklist({ doors, doorIds, onChange }: DoorChecklistProps) 
   return (
     <RowGroup>
       {doors.map(({ id, name }) => (
-        <CheckRow
+        <ChoiceRow
           key={id}
           title={name}
           isChecked={doorIds.includes(id)}

@@ -2,7 +2,7 @@ import { ROLES, type Role, type SpaceKind } from '@soleira/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CheckRow, RowGroup } from '../../../../components/ui';
+import { ChoiceRow, RowGroup } from '../../../../components/ui';
 
 interface RolePickerProps {
   spaceKind: SpaceKind;
@@ -16,7 +16,7 @@ export function RolePicker({ spaceKind, value, onChange }: RolePickerProps) {
     <View role="radiogroup" aria-label={t('role.title')}>
       <RowGroup>
         {ROLES.map((role) => (
-          <CheckRow
+          <ChoiceRow
             key={role}
             role="radio"
             title={t(`${spaceKind}.role.${role}`)}

@@ -1,7 +1,7 @@
 import {
+  foldCaseAndAccents,
   MAX_RESOURCE_LENGTH,
   MAX_ROOM_RESOURCES,
-  normalizeSearchText,
   removeDuplicateResources,
 } from '@soleira/domain';
 import { useController, type Control } from 'react-hook-form';
@@ -39,7 +39,7 @@ export function ResourceField({ spaceId, control }: ResourceFieldProps) {
 
   function renderChip(option: string) {
     const others = resources.filter(
-      (resource) => normalizeSearchText(resource) !== normalizeSearchText(option)
+      (resource) => foldCaseAndAccents(resource) !== foldCaseAndAccents(option)
     );
     const isSelected = others.length < resources.length;
     return (

@@ -6,13 +6,13 @@ const ICONS = {
   radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
 } as const;
 
-interface CheckRowProps extends Pick<ItemRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
+interface ChoiceRowProps extends Pick<ItemRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
   isChecked: boolean;
   onPress: () => void;
   role?: keyof typeof ICONS;
 }
 
-export function CheckRow({ isChecked, onPress, role = 'checkbox', ...rowProps }: CheckRowProps) {
+export function ChoiceRow({ isChecked, onPress, role = 'checkbox', ...rowProps }: ChoiceRowProps) {
   const icon = isChecked ? ICONS[role].checked : ICONS[role].unchecked;
   return (
     <Touchable
