@@ -8,6 +8,7 @@ import {
   MAX_SEARCH_RESULT_COUNT,
   type MemberFilter,
 } from '../../services/memberService';
+import { compareNames } from '../../utils/text';
 import { useLiveList } from '../useLiveData';
 import { usePagedList, type PagedList } from '../usePagedList';
 
@@ -32,7 +33,7 @@ export function useMemberList(
   const matches = useLiveList(searchQuery);
   const sortedMatches = useMemo(
     () =>
-      matches.data?.slice().sort((first, second) => first.sortName.localeCompare(second.sortName)),
+      matches.data?.slice().sort((first, second) => compareNames(first.sortName, second.sortName)),
     [matches.data]
   );
 

@@ -6,6 +6,7 @@ import { ItemRow, RowGroup } from '../../../../components/ui';
 import type { LockCandidate } from '../../../../hooks/locks/useLockPairing';
 import { useLocks } from '../../../../hooks/locks/useLocks';
 import { useLockScan } from '../../../../hooks/opening/useLockScan';
+import { compareNames } from '../../../../utils/text';
 
 interface NearbyLockListProps {
   spaceId: string;
@@ -21,7 +22,7 @@ export function NearbyLockList({ spaceId, onSelect }: NearbyLockListProps) {
   // Ordered by serial, because ordering by signal strength would move a row under the user's thumb.
   const candidates = scan.locks
     .filter(({ bleId, isPairing }) => isPairing || !installedBleIds.includes(bleId))
-    .sort((first, second) => first.serialSuffix.localeCompare(second.serialSuffix));
+    .sort((first, second) => compareNames(first.serialSuffix, second.serialSuffix));
 
   if (scan.status !== 'ready') return <BluetoothNotice />;
   const isEmpty = candidates.length === 0;
