@@ -16,7 +16,7 @@ async function listDetails(action, changes, locale = 'en') {
 
 describe('listAuditDetails', () => {
   it.each([
-    ['space_updated', { hasReceptionPhone: false }, 'Contact phone removed'],
+    ['space_updated', { hasReceptionPhone: false }, 'Phone number removed'],
     ['space_updated', { bookableHours: null }, 'Rooms can be booked at any time'],
     ['member_updated', { role: 'member' }, 'No longer a manager'],
     ['member_updated', { status: 'suspended' }, 'Access suspended'],
