@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Keeps Node's fetch, which the Firebase SDK needs to reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.METADATA_SERVER_DETECTION = 'none';
@@ -43,22 +45,29 @@ function createPhoneProject(platform) {
     testMatch: [
       '<rootDir>/src/**/*.test.tsx',
       '<rootDir>/src/gateways/**/*.test.ts',
-      '<rootDir>/tests/acceptance/**/*.test.tsx',
+      '<rootDir>/tests/{acceptance,endToEnd}/**/*.test.tsx',
     ],
     transform: {
+      // The app's Babel preset would leave the server's dynamic imports, which Jest cannot run.
+      '/functions/src/.*\\.ts$': '@swc/jest',
       ...preset.transform,
       '\\.mjs$': 'babel-jest',
       '\\.css$': '<rootDir>/tests/support/emptyTransformer.js',
     },
     transformIgnorePatterns: buildIgnorePatterns([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/nativeMocks.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/nativeMocks.ts',
+      '<rootDir>/tests/support/emulatorStreams.ts',
+    ],
   };
 }
 
 module.exports = {
   testTimeout: 90_000,
-  maxWorkers: 2,
+  // One Firestore emulator serves every worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...createNodeProject('unit', ['{packages,functions,dev,src}/**/*.test.ts']),

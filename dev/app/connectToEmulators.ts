@@ -10,6 +10,7 @@ import { DEV_PROJECT_ID, EMULATOR_PORTS, getFunctionsUrl } from '../emulatorConf
 interface EmulatorConnectionOptions {
   host: string;
   persistence: Persistence;
+  projectId?: string;
   ports?: typeof EMULATOR_PORTS;
   /** Needed when one process runs several apps. */
   appName?: string;
@@ -18,10 +19,11 @@ interface EmulatorConnectionOptions {
 export function connectToEmulators({
   host,
   persistence,
+  projectId = DEV_PROJECT_ID,
   ports = EMULATOR_PORTS,
   appName,
 }: EmulatorConnectionOptions): FirebaseServices {
-  const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'emulator' }, appName);
+  const app = initializeApp({ projectId, apiKey: 'emulator' }, appName);
   const auth = initializeAuth(app, { persistence });
   const firestore = getFirestore(app);
   const functions = getFunctions(app, FUNCTIONS_REGION);

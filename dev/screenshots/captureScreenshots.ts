@@ -19,6 +19,7 @@ import { startDevServer } from '../server/startDevServer';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const PREVIEW_DIRECTORY = path.join(__dirname, '../dist');
 const STEP_TIMEOUT_MS = 40_000;
+const DISCONNECT_DURATION_MS = 500;
 
 const { values: options } = parseArgs({
   options: {
@@ -77,6 +78,9 @@ async function captureScenario(browser: Browser, previewUrl: string, name: strin
     console.error(`Scenario ${name} failed; see ${outputDirectory}/failure.png`, error);
     process.exitCode = 1;
   } finally {
+    // Closes the page's listeners, whose unread messages would slow the emulator down.
+    await preview.setPhoneState({ isAirplaneMode: true });
+    await page.waitForTimeout(DISCONNECT_DURATION_MS);
     await page.close();
     await Promise.all(seed.lockSite.locks.map(({ simulator }) => simulator.stopSync()));
     devServer.close();

@@ -9,7 +9,8 @@ import {
   insertUser,
 } from '../../dev/fixtures/documents';
 import { signOutDevice } from '../../functions/src/accounts/signOutDevice';
-import { createTestPhone, emulator, press } from '../support/testPhone';
+import { createTestPhone, press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function openSettings(membershipFields = {}) {
   const space = await insertSpace(emulator);

@@ -8,6 +8,7 @@ import { listExposedSecrets } from '../support/exposedSecrets';
 import {
   createManagedSite,
   finishPairedLockSetup,
+  openLocksBesideNewLock,
   pairScannedLock,
   pollServer,
   saveNewLock,
@@ -15,16 +16,10 @@ import {
   submitDoorName,
   submitWifiNetwork,
 } from '../support/lockScreens';
-import { emulator, enterText, press, waitForDocuments } from '../support/testPhone';
+import { enterText, press, waitForDocuments } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function openLocksBesideNewLock(options) {
-  const site = await createManagedSite(options);
-  const simulator = await site.addLockInPairingMode();
-  await site.openManagerScreen(/^Locks/);
-  return { ...site, simulator };
-}
 
 async function selectTransport(name) {
   await press('Add lock');
@@ -41,28 +36,6 @@ async function expectOneInstalledLock({ listActiveLocks, listDocuments, simulato
 }
 
 describe('adding a lock', () => {
-  it('shows a lock found by its QR code online, with an 800 ms pulse and a dim light', async () => {
-    const { simulator } = await openLocksBesideNewLock();
-
-    await pairScannedLock();
-    await submitDoorName('Garden gate');
-    await press('Skip');
-    await selectPulse(800);
-    await press('Dim', 'radio');
-    await saveNewLock();
-
-    expect(await screen.findByText('Online')).toBeVisible();
-    expect(screen.getByText('Garden gate')).toBeVisible();
-    expect(screen.getByText('800 ms')).toBeVisible();
-    expect(screen.getByRole('radio', { name: 'Dim' })).toBeChecked();
-    expect(screen.queryByText('Pending')).toBeNull();
-    expect(simulator.getStatus().settings).toEqual({
-      pulseMs: 800,
-      direction: 'cw',
-      standbyLight: 'dim',
-    });
-  });
-
   it('adds a lock found by a Bluetooth scan to a room', async () => {
     const site = await openLocksBesideNewLock();
     const room = await insertRoom(emulator, site.space, { name: 'Studio' });

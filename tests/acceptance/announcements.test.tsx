@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { dropNextResponse, holdNextRequest } from '../support/callableFaults';
 import { navigateToManagerArea } from '../support/managerArea';
-import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
+import { createTestPhone, enterText, press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 /** A manager has typed an announcement for a space with two active members and a suspended one. */
 async function composeAnnouncement() {

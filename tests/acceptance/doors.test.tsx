@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { insertDoor, insertGrant } from '../../dev/fixtures/documents';
 import { createManagedSite } from '../support/lockScreens';
-import { emulator, enterText, press, setSwitch } from '../support/testPhone';
+import { enterText, press, setSwitch } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function openNewDoorForm(options) {
   const site = await createManagedSite(options);

@@ -9,7 +9,8 @@ import {
   selectPulse,
   submitWifiNetwork,
 } from '../support/lockScreens';
-import { emulator, press, waitForDocuments } from '../support/testPhone';
+import { press, waitForDocuments } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function openLockSettings({ distance = 'at_door', ...lockOptions } = {}) {
   const site = await createManagedSite();

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { generatePhone } from '../../dev/fixtures/documents';
 import { listSpaceDocuments } from '../support/listSpaceDocuments';
 import { countSmsMessages, openMemberList } from '../support/memberScreens';
-import { emulator, press } from '../support/testPhone';
+import { press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function chooseFile(phone, content) {
   const buffer = Buffer.from(content);

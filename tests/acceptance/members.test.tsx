@@ -4,7 +4,8 @@ import { generatePhone, insertMember } from '../../dev/fixtures/documents';
 import { holdNextRequest } from '../support/callableFaults';
 import { listSpaceDocuments } from '../support/listSpaceDocuments';
 import { countSmsMessages, openMemberList } from '../support/memberScreens';
-import { emulator, enterText, press, setSwitch } from '../support/testPhone';
+import { enterText, press, setSwitch } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function openMemberDetail(spaceFields = {}) {
   const { space, member } = await openMemberList(spaceFields);

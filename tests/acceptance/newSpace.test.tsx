@@ -8,7 +8,8 @@ import { createSpace } from '../../functions/src/spaces/createSpace';
 import { listSpaceDocuments } from '../support/listSpaceDocuments';
 import { finishPairedLockSetup, pairScannedLock } from '../support/lockScreens';
 import { navigateToManagerArea } from '../support/managerArea';
-import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
+import { createTestPhone, enterText, press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 /** The first manager stands beside a new lock, on the manager home. */
 async function openNewSpace() {

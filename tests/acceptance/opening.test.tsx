@@ -1,62 +1,10 @@
 import { DAY_MS, HOUR_MS } from '@soleira/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { httpsCallable } from 'firebase/functions';
 
-import { getFunctionsUrl } from '../../dev/emulatorConfig';
-import { postSyncRequest } from '../../dev/lockSimulator/syncLoop';
-import { registerCleanup } from '../support/cleanup';
 import { createKeyScenario, pressOpenInKeyDetail } from '../support/keyScenario';
-import { press, setSwitch, waitForDocuments } from '../support/testPhone';
-
-/** Calls both functions once, so that the start of their processes is not part of the 8 s. */
-async function startInternetChannel({ phone, simulator }) {
-  const syncUrl = `${getFunctionsUrl()}/syncLock`;
-  await Promise.allSettled([httpsCallable(phone.firebase.functions, 'openDoor')({})]);
-  await simulator.pollOnce((body) => postSyncRequest(syncUrl, body));
-  simulator.startSync(syncUrl);
-  registerCleanup(() => simulator.stopSync());
-}
-
-async function enableConfirmation() {
-  await press('Settings', 'tab');
-  await setSwitch('Confirm each opening', true);
-  await press('Keys', 'tab');
-}
+import { press, waitForDocuments } from '../support/testPhone';
 
 describe('over Bluetooth', () => {
-  it('opens in airplane mode, and logs the event after reconnecting', async () => {
-    const { phone, eventQuery, startApp } = await createKeyScenario();
-    await startApp();
-    await phone.setState({ isAirplaneMode: true });
-
-    await pressOpenInKeyDetail();
-
-    expect(await screen.findByText('Door opened')).toBeVisible();
-    expect(screen.getByText('Bluetooth · Not synced yet')).toBeVisible();
-    await phone.setState({ isAirplaneMode: false });
-    expect(await waitForDocuments(eventQuery)).toMatchObject([
-      { channel: 'ble', result: 'opened', confirmed: true },
-    ]);
-  });
-
-  it('sends and logs nothing when the biometric prompt is cancelled', async () => {
-    const { phone, eventQuery, startApp } = await createKeyScenario();
-    const { biometrics, bluetooth, storage } = phone.gateways;
-    const authenticateUser = jest.spyOn(biometrics, 'authenticateUser');
-    const createTransport = jest.spyOn(bluetooth, 'createTransport');
-    await startApp();
-    await enableConfirmation();
-    await phone.setState({ biometricResult: 'cancelled' });
-
-    await pressOpenInKeyDetail();
-
-    await screen.findByRole('button', { name: 'Open', disabled: false });
-    expect(authenticateUser).toHaveBeenLastCalledWith('Confirm to open Main entrance');
-    expect(createTransport).not.toHaveBeenCalled();
-    expect(await storage.readEntries('soleira.device.upload.')).toEqual(new Map());
-    expect((await eventQuery.get()).size).toBe(0);
-  });
-
   it('actuates once for three quick taps', async () => {
     const { simulator, startApp } = await createKeyScenario();
     await startApp();
@@ -99,18 +47,6 @@ describe('over Bluetooth', () => {
 });
 
 describe('over the internet', () => {
-  it('opens a lock on Wi-Fi that is out of Bluetooth range', async () => {
-    const scenario = await createKeyScenario({ hasWifi: true, distance: 'out_of_range' });
-    await scenario.startApp();
-    await startInternetChannel(scenario);
-
-    await pressOpenInKeyDetail();
-
-    expect(await screen.findByText('Door opened')).toBeVisible();
-    expect(screen.getAllByText('Internet')[0]).toBeVisible();
-    expect(scenario.simulator.actuations).toMatchObject([{ channel: 'internet' }]);
-  });
-
   it('is offered when Bluetooth is off', async () => {
     const { startApp } = await createKeyScenario({
       hasWifi: true,

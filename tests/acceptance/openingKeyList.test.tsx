@@ -4,7 +4,8 @@ import { SETTINGS_URL } from '../../dev/fakes/fakeSystem';
 import { insertMember, insertSpace } from '../../dev/fixtures/documents';
 import * as keyRowModule from '../../src/screens/Keys/components/KeyRow';
 import { createKeyScenario } from '../support/keyScenario';
-import { createTestPhone, emulator, enterText, press } from '../support/testPhone';
+import { createTestPhone, enterText, press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 describe('Keys', () => {
   it('shows "No keys yet" to a member without a grant', async () => {

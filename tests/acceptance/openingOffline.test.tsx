@@ -13,7 +13,8 @@ import { revokeGrants } from '../../functions/src/grants/reduceGrants';
 import { runTransaction } from '../../functions/src/runtime/transaction';
 import { registerCleanup } from '../support/cleanup';
 import { createKeyScenario } from '../support/keyScenario';
-import { emulator, press, waitForDocuments } from '../support/testPhone';
+import { press, waitForDocuments } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 /** Points the phone at a server that never answers. The same app name keeps Auth's saved user. */
 async function connectToHangingServer({ firebase }) {

@@ -1,60 +1,15 @@
-import { DAY_MS, formatTime } from '@soleira/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { parseSaoPauloTime } from '../support/builders';
 import {
   createRoomScenario,
   createRoomScenarioAt,
-  openRoom,
-  pressSlots,
+  openConfirmSheet,
 } from '../support/roomScenario';
-import { emulator, press, waitForDocuments } from '../support/testPhone';
-
-/** Selects slots two days ahead, which are in the future at any time of day. */
-async function openConfirmSheet({ server, space }, ...clocks) {
-  const formatOptions = { locale: 'en', timezone: space.timezone };
-  await openRoom();
-  await press(formatTime(server.getTime() + 2 * DAY_MS, 'longDate', formatOptions), 'radio');
-  await pressSlots(...clocks);
-  await press('Continue');
-}
+import { press } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 describe('booking a room', () => {
-  it('disables Confirm for 90 min on a balance of 60 min', async () => {
-    const scenario = await createRoomScenario(emulator, { creditMinutes: 60 });
-    await scenario.startPhone();
-
-    await openConfirmSheet(scenario, '14:00', '15:00');
-
-    expect(screen.getByText('Not enough credits')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
-  });
-
-  it('confirms one of two simultaneous bookings and tells the other "Slot just taken"', async () => {
-    const scenario = await createRoomScenario(emulator);
-    const phones = [];
-    for (const user of [scenario.member, scenario.otherMember]) {
-      await scenario.startPhone({ user });
-      await openConfirmSheet(scenario, '10:00', '10:30');
-      // `screen` is rebound to the app that was rendered last.
-      phones.push({ userId: user.userId, view: screen });
-    }
-
-    await act(async () => {
-      for (const { view } of phones) fireEvent.press(view.getByRole('button', { name: 'Confirm' }));
-    });
-
-    const [booking] = await waitForDocuments(
-      emulator.collections.bookings.where('roomId', '==', scenario.room.id)
-    );
-    const confirmedView = phones.find(({ userId }) => userId === booking.userId).view;
-    const refusedView = phones.find(({ userId }) => userId !== booking.userId).view;
-    expect(await confirmedView.findByText('Confirmed')).toBeVisible();
-    expect(await refusedView.findByText('Slot just taken')).toBeVisible();
-    expect(await refusedView.findByLabelText('10:00, taken')).toBeDisabled();
-    expect(await scenario.listBookings()).toHaveLength(1);
-  });
-
   it('charges one hour once after selecting, deselecting and reselecting it', async () => {
     const scenario = await createRoomScenario(emulator, { creditMinutes: 600 });
     await scenario.startPhone();

@@ -3,7 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { SETTINGS_URL } from '../../dev/fakes/fakeSystem';
 import { insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { createPhotoUpload } from '../../dev/fixtures/photos';
-import { createTestPhone, emulator, enterText, press, setSwitch } from '../support/testPhone';
+import { createTestPhone, enterText, press, setSwitch } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 async function openSettings(phoneState = {}) {
   const member = await insertMember(emulator, await insertSpace(emulator));

@@ -5,7 +5,8 @@ import { insertBooking } from '../../dev/fixtures/bookings';
 import { insertDoor, insertGrant, insertMember, insertRoom } from '../../dev/fixtures/documents';
 import { pickDateTime } from '../support/dateTimePicker';
 import { createGuestScenario, openAccessList, openShareForm } from '../support/guestScenario';
-import { emulator, enterText, press, waitForDocuments } from '../support/testPhone';
+import { enterText, press, waitForDocuments } from '../support/testPhone';
+import { emulator } from '../support/testProject';
 
 const TUESDAY_NIGHT = { weekdays: [2], startMinute: 22 * 60, endMinute: 2 * 60 };
 

@@ -1,11 +1,11 @@
 import { once } from 'node:events';
 
 import express from 'express';
-import { initializeApp } from 'firebase-admin/app';
 
+import { bodyParsers } from './bodyParsers';
 import { registerCleanup } from './cleanup';
-import { emulator } from './testPhone';
-import { DEV_PROJECT_ID, EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig';
+import { emulator } from './testProject';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulatorConfig';
 import { createFunctions } from '../../functions/src/createFunctions';
 
 // The Functions SDK logs a debug line for every request.
@@ -14,11 +14,8 @@ jest.mock('firebase-functions/logger', () => ({
   debug: () => undefined,
 }));
 
-// The Functions SDK verifies ID tokens with the default app.
-initializeApp({ projectId: DEV_PROJECT_ID });
-
 /**
- * Serves the real callables from this process with a running clock that starts at `initialTime`,
+ * Serves the real functions from this process with a running clock that starts at `initialTime`,
  * which the Functions emulator cannot do. Pass `ports` to `createTestPhone`. The result is also a
  * `ServerContext`, so fixtures accept it.
  */
@@ -36,7 +33,7 @@ export async function startClockedServer(initialTime) {
   }
 
   const httpServer = express()
-    .post('/:projectId/:region/:name', express.json(), handleRequest)
+    .post('/:projectId/:region/:name', bodyParsers, handleRequest)
     .listen(0, LOOPBACK_HOST);
   await once(httpServer, 'listening');
   registerCleanup(async () => {

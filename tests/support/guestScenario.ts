@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestPhone, emulator, press } from './testPhone';
+import { screen } from '@testing-library/react-native';
+
+import { createTestPhone, press } from './testPhone';
+import { emulator } from './testProject';
 import {
   insertDoor,
   insertGrant,
@@ -49,4 +52,11 @@ export async function openShareForm() {
 export async function openAccessList() {
   await press(/^Main entrance/);
   await press('Who has access');
+}
+
+export async function revokeGuestKey() {
+  await openAccessList();
+  await press('Revoke access for Gabriel Rocha');
+  await press('Revoke');
+  await screen.findByText('Key revoked');
 }

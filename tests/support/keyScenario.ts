@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestPhone, emulator, press } from './testPhone';
+import { createTestPhone, press } from './testPhone';
+import { emulator } from './testProject';
 import { insertDoor, insertGrant, insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { insertLock } from '../../dev/fixtures/locks';
 import { createLocalLockSite } from '../../dev/lockSite/createLocalLockSite';

@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listSpaceDocuments } from './listSpaceDocuments';
 import { navigateToManagerArea } from './managerArea';
-import { createTestPhone, emulator, enterText, press } from './testPhone';
-import { getFunctionsUrl } from '../../dev/emulatorConfig';
+import { createTestPhone, enterText, getSyncUrl, press } from './testPhone';
+import { emulator } from './testProject';
 import { insertDoor, insertMember, insertSpace } from '../../dev/fixtures/documents';
 import { insertLock } from '../../dev/fixtures/locks';
 import { LockSimulator } from '../../dev/lockSimulator';
@@ -60,9 +60,7 @@ export async function createManagedSite({ kind = 'coworking', ...phoneState } = 
 }
 
 export function pollServer(simulator) {
-  return act(() =>
-    simulator.pollOnce((body) => postSyncRequest(`${getFunctionsUrl()}/syncLock`, body))
-  );
+  return act(() => simulator.pollOnce((body) => postSyncRequest(getSyncUrl(), body)));
 }
 
 export async function pairScannedLock() {
@@ -98,4 +96,11 @@ export async function finishPairedLockSetup() {
   await submitDoorName('Garden gate');
   await press('Skip');
   await saveNewLock();
+}
+
+export async function openLocksBesideNewLock(options) {
+  const site = await createManagedSite(options);
+  const simulator = await site.addLockInPairingMode();
+  await site.openManagerScreen(/^Locks/);
+  return { ...site, simulator };
 }

@@ -1,5 +1,6 @@
 import { navigateToManagerArea } from './managerArea';
-import { createTestPhone, emulator } from './testPhone';
+import { createTestPhone } from './testPhone';
+import { emulator } from './testProject';
 import { insertDoor, insertGrant, insertMember, insertSpace } from '../../dev/fixtures/documents';
 
 /** Opens the member list as the manager of a space where Bruno Lima has a key to the entrance. */

@@ -1,3 +1,6 @@
+import { DAY_MS, formatTime } from '@soleira/domain';
+import { screen } from '@testing-library/react-native';
+
 import { parseSaoPauloTime } from './builders';
 import { startClockedServer } from './clockedServer';
 import { createTestPhone, press } from './testPhone';
@@ -80,4 +83,19 @@ export async function openRoom() {
 
 export async function pressSlots(...clocks) {
   for (const clock of clocks) await press(clock, 'checkbox');
+}
+
+/** Selects slots two days ahead, which are in the future at any time of day. */
+export async function openConfirmSheet({ server, space }, ...clocks) {
+  const formatOptions = { locale: 'en', timezone: space.timezone };
+  await openRoom();
+  await press(formatTime(server.getTime() + 2 * DAY_MS, 'longDate', formatOptions), 'radio');
+  await pressSlots(...clocks);
+  await press('Continue');
+}
+
+export async function openBooking() {
+  await press('Bookings', 'tab');
+  await press(/Ipê/);
+  await screen.findByText('Add to calendar');
 }

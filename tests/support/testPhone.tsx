@@ -5,12 +5,13 @@ import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import { registerCleanup } from './cleanup';
+import { startClockedServer } from './clockedServer';
+import { emulator, usesFunctionsEmulator } from './testProject';
 import { App } from '../../App';
 import { connectToEmulators } from '../../dev/app/connectToEmulators';
-import { LOOPBACK_HOST } from '../../dev/emulatorConfig';
+import { EMULATOR_PORTS, getFunctionsUrl, LOOPBACK_HOST } from '../../dev/emulatorConfig';
 import { createFakeGateways } from '../../dev/fakes/createFakeGateways';
 import { createFakePhoneState } from '../../dev/fakes/fakePhoneState';
-import { createEmulatorContext } from '../../dev/fixtures/emulatorContext';
 import { createLocalLockSite } from '../../dev/lockSite/createLocalLockSite';
 import { SESSION_STORAGE_KEY } from '../../src/stores/account';
 import { openScopedStorage } from '../../src/stores/scopedStorage';
@@ -28,14 +29,21 @@ const nodeFetch = globalThis.fetch;
 globalThis.fetch = (url, options) =>
   nodeFetch(url, { ...options, headers: { ...options?.headers, connection: 'close' } });
 
-/** Admin access to the project that the app uses. Each test inserts its own space and users. */
-export const emulator = createEmulatorContext();
-afterAll(() => emulator.firestore.terminate());
+let defaultPorts = EMULATOR_PORTS;
+if (!usesFunctionsEmulator) {
+  beforeEach(async () => {
+    defaultPorts = (await startClockedServer(Date.now())).ports;
+  });
+}
+
+export function getSyncUrl() {
+  return `${getFunctionsUrl(LOOPBACK_HOST, defaultPorts.functions)}/syncLock`;
+}
 
 /** A phone with fake hardware that runs the real App. Its storage outlives `stopApp`. */
 export function createTestPhone({
   lockSite = createLocalLockSite(),
-  ports = undefined,
+  ports = defaultPorts,
   ...initialState
 } = {}) {
   const state = createFakePhoneState();
@@ -43,6 +51,7 @@ export function createTestPhone({
   const gateways = createFakeGateways(state, lockSite);
   const firebase = connectToEmulators({
     host: LOOPBACK_HOST,
+    projectId: emulator.projectId,
     ports,
     persistence: inMemoryPersistence,
     appName: randomUUID(),

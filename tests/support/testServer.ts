@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 
+import { bodyParsers } from './bodyParsers';
 import { registerCleanup } from './cleanup';
 import { createDevServerDependencies } from '../../dev/functions/dependencies';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -68,12 +69,9 @@ export function createTestServer(dependencyOverrides = {}) {
   };
 }
 
-/** Serves `httpFunction` on loopback, with the body parsing of Cloud Functions; returns its URL. */
+/** Serves `httpFunction` on loopback and returns its URL. */
 async function serveHttpFunction(httpFunction) {
-  const verify = (request, _response, rawBody) => Object.assign(request, { rawBody });
-  const httpServer = express()
-    .use(express.json({ verify }), express.raw({ verify }), httpFunction)
-    .listen(0, '127.0.0.1');
+  const httpServer = express().use(bodyParsers, httpFunction).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   registerCleanup(() => httpServer.close().closeAllConnections());
   return `http://127.0.0.1:${httpServer.address().port}`;
