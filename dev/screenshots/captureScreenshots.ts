@@ -1,6 +1,5 @@
 import { execSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readdirSync } from 'node:fs';
 import type { Server } from 'node:http';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -19,11 +18,10 @@ import { startDevServer } from '../server/startDevServer';
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 const PREVIEW_DIRECTORY = path.join(__dirname, '../dist');
 const STEP_TIMEOUT_MS = 40_000;
-const DISCONNECT_DURATION_MS = 500;
 
 const { values: options } = parseArgs({
   options: {
-    scenario: { type: 'string', multiple: true },
+    scenario: { type: 'string', multiple: true, default: [] },
     locale: { type: 'string' },
     size: { type: 'string', default: '390x844' },
     url: { type: 'string' },
@@ -78,9 +76,6 @@ async function captureScenario(browser: Browser, previewUrl: string, name: strin
     console.error(`Scenario ${name} failed; see ${outputDirectory}/failure.png`, error);
     process.exitCode = 1;
   } finally {
-    // Closes the page's listeners, whose unread messages would slow the emulator down.
-    await preview.setPhoneState({ isAirplaneMode: true });
-    await page.waitForTimeout(DISCONNECT_DURATION_MS);
     await page.close();
     await Promise.all(seed.lockSite.locks.map(({ simulator }) => simulator.stopSync()));
     devServer.close();
@@ -88,15 +83,13 @@ async function captureScenario(browser: Browser, previewUrl: string, name: strin
 }
 
 async function captureScreenshots(): Promise<void> {
-  const names =
-    options.scenario ?? readdirSync(SCENARIO_DIRECTORY).map((file) => path.parse(file).name);
   const locales = LOCALES.filter((locale) => locale === (options.locale ?? locale));
   const previewUrl = options.url ?? (await serveStaticPreview());
   const browser = await chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim(),
   });
 
-  for (const name of names) {
+  for (const name of options.scenario) {
     for (const locale of locales) await captureScenario(browser, previewUrl, name, locale);
   }
   await browser.close();

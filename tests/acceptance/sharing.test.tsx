@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { insertGrant, insertMember, insertShare, insertUser } from '../../dev/fixtures/documents';
 import { createGuestScenario, openAccessList, revokeGuestKey } from '../support/guestScenario';
+import { waitForSavedKeys } from '../support/savedKeys';
 import { press } from '../support/testPhone';
 import { emulator } from '../support/testProject';
 
@@ -17,6 +18,7 @@ describe('revoking a period share', () => {
     await press('Done');
     expect(await screen.findByText(/this key could work until tomorrow/)).toBeVisible();
 
+    await waitForSavedKeys(phone, member, { locks: [{ stateVersion: 1 }] });
     await phone.setState({ isBluetoothOn: true });
     await press('Back');
     await press('Open');

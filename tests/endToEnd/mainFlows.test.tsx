@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@soleira/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { httpsCallable } from 'firebase/functions';
 
 import {
@@ -12,8 +12,6 @@ import {
   insertSpace,
 } from '../../dev/fixtures/documents';
 import { postSyncRequest } from '../../dev/lockSimulator/syncLoop';
-import { createKeyStore } from '../../src/stores/keyStore';
-import { openScopedStorage } from '../../src/stores/scopedStorage';
 import { parseSaoPauloTime } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
 import { createGuestScenario, openShareForm, revokeGuestKey } from '../support/guestScenario';
@@ -31,6 +29,7 @@ import {
   openBooking,
   openConfirmSheet,
 } from '../support/roomScenario';
+import { waitForSavedKeys } from '../support/savedKeys';
 import { signIn } from '../support/signInScreens';
 import { enterText, getSyncUrl, press, setSwitch, waitForDocuments } from '../support/testPhone';
 import { emulator } from '../support/testProject';
@@ -48,13 +47,6 @@ async function enableConfirmation() {
   await press('Settings', 'tab');
   await setSwitch('Confirm each opening', true);
   await press('Keys', 'tab');
-}
-
-function waitForSavedToken({ gateways }, { userId }) {
-  return waitFor(async () => {
-    const keys = createKeyStore(await openScopedStorage(gateways, `account.${userId}`));
-    expect(keys.store.getState().tokens).toHaveLength(1);
-  });
 }
 
 describe('sign-in', () => {
@@ -240,7 +232,7 @@ describe("a booking's door", () => {
     await bookRoom('2027-03-02', '10:00', '11:00');
     const phone = await startPhone();
     await openBooking();
-    await waitForSavedToken(phone, member);
+    await waitForSavedKeys(phone, member, { tokens: [{}] });
     await phone.setState({ isAirplaneMode: true });
     server.advanceTimeTo(parseSaoPauloTime('2027-03-02T09:49'));
     phone.startApp();

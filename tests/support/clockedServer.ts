@@ -37,7 +37,7 @@ export async function startClockedServer(initialTime) {
     .listen(0, LOOPBACK_HOST);
   await once(httpServer, 'listening');
   registerCleanup(async () => {
-    httpServer.close();
+    await once(httpServer.close(), 'close');
     await Promise.all(invocations);
   });
 

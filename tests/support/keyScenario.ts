@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { readSavedKeys, waitForSavedKeys } from './savedKeys';
 import { createTestPhone, press } from './testPhone';
 import { emulator } from './testProject';
 import { insertDoor, insertGrant, insertMember, insertSpace } from '../../dev/fixtures/documents';
@@ -20,31 +21,21 @@ export async function createKeyScenario({ phoneState = {}, ...keyOptions } = {})
     return { door, simulator, grant: await insertGrant(emulator, member, door, grantFields) };
   }
 
-  async function readSavedKeys() {
-    const entries = await phone.gateways.storage.readEntries(
-      `soleira.account.${member.userId}.keys`
-    );
-    return JSON.parse([...entries.values()][0]).value;
-  }
-
-  const waitForSavedKeys = (expectedState) =>
-    waitFor(async () => expect(await readSavedKeys()).toMatchObject(expectedState));
-
   return {
     ...(await insertKey('Main entrance', keyOptions)),
     space,
     member,
     phone,
     insertKey,
-    readSavedKeys,
-    waitForSavedKeys,
+    readSavedKeys: () => readSavedKeys(phone, member),
+    waitForSavedKeys: (expectedState) => waitForSavedKeys(phone, member, expectedState),
     eventQuery: emulator.collections.accessEvents.where('userId', '==', member.userId),
 
     /** Resolves when Keys is on screen and a token for each lock is saved. */
     async startApp() {
       await phone.startAppAs(member);
       await screen.findAllByText('Main entrance');
-      await waitForSavedKeys({ tokens: lockSite.locks.map(() => ({})) });
+      await waitForSavedKeys(phone, member, { tokens: lockSite.locks.map(() => ({})) });
     },
   };
 }

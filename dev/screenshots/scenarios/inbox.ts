@@ -64,14 +64,6 @@ export async function runScenario(preview: Preview) {
   await tap(t('invitation.decline.action'));
   await waitForText(t('invitation.decline.result'));
 
-  await tap('Dev panel');
-  await tap('Send a test message');
-  await waitForText('Sent from the dev panel.');
-  await tap('Sent from the dev panel.');
-  await waitForText(t('detail.announcement'));
-  await captureScreen('opened-from-push');
-  await tap(t('common:back'));
-
   await deleteNotifications(preview);
   await waitForText(t('empty.title'));
   await captureScreen('empty');
