@@ -16,7 +16,8 @@ const messagingSecret = defineSecret('MESSAGING_SECRET');
 const smsUrl = defineString('SMS_URL', { default: '' });
 const pushUrl = defineString('PUSH_URL', { default: '' });
 
-setGlobalOptions({ secrets: [signInSecret, pairingPrivateKey, messagingSecret] });
+// docs/performance.md derives the instance limits.
+setGlobalOptions({ maxInstances: 10, secrets: [signInSecret, pairingPrivateKey, messagingSecret] });
 
 onInit(() => {
   for (const secret of [signInSecret, pairingPrivateKey]) {

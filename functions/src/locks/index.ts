@@ -17,6 +17,7 @@ export function createLockFunctions(builder: FunctionBuilder) {
     // A held poll is idle, so one instance serves many locks.
     syncLock: builder.buildHttpFunction(syncLock, {
       concurrency: 500,
+      maxInstances: 40,
       memory: '1GiB',
       timeoutSeconds: 60,
     }),
