@@ -76,7 +76,10 @@ module.exports = {
     createNodeProject('rules', ['tests/rules/**/*.test.ts']),
     {
       ...createNodeProject('functions', ['tests/functions/**/*.test.ts']),
-      setupFilesAfterEnv: ['<rootDir>/tests/support/enforceIndexes.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/enforceIndexes.ts',
+        '<rootDir>/tests/support/emulatorStreams.ts',
+      ],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
