@@ -8,7 +8,7 @@ import { formatPhone } from '@soleira/domain';
 import firebaseConfig from '../../firebase.dev.json';
 import { DEV_PROJECT_ID, DEV_SERVER_PORT, LOOPBACK_HOST } from '../emulatorConfig';
 import { createEmulatorContext } from '../fixtures/emulatorContext';
-import { SAMPLE_WIFI_NETWORK } from '../lockSimulator';
+import { SAMPLE_WIFI_NETWORK, type LockSimulator } from '../lockSimulator';
 import { seedEmulators } from '../seed/seedEmulators';
 import { startDevServer } from '../server/startDevServer';
 
@@ -16,9 +16,12 @@ const LAN_CONFIG_PATH = 'firebase.lan.json';
 const ALL_INTERFACES_HOST = '0.0.0.0';
 
 const stopCallbacks = new Map<ChildProcess, () => void>();
+const simulators: LockSimulator[] = [];
 let isStopping = false;
 
 function stopEnvironment(): void {
+  // The Functions emulator exits only when no lock's poll is open.
+  for (const simulator of simulators) void simulator.stopSync();
   if (!isStopping) stopCallbacks.forEach((stopChild) => stopChild());
   isStopping = true;
   if (stopCallbacks.size === 0) process.exit();
@@ -86,6 +89,7 @@ async function startEnvironment(): Promise<void> {
 
   const context = createEmulatorContext();
   const { lockSite, logins } = await seedEmulators(context);
+  simulators.push(...lockSite.locks.map(({ simulator }) => simulator));
   await startDevServer({
     context,
     lockSite,
