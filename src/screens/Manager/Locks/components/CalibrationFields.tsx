@@ -58,6 +58,14 @@ export function CalibrationFields({ calibration, pendingSettings = [] }: Calibra
           onChange={directionField.onChange}
         />
       )}
+      <Button
+        variant="secondary"
+        icon="flash-outline"
+        label={t('test.action')}
+        onPress={test.run}
+        isDisabled={!canTest}
+        isPending={test.isPending}
+      />
       {renderCard(
         'standbyLight',
         <SegmentedControl
@@ -67,14 +75,6 @@ export function CalibrationFields({ calibration, pendingSettings = [] }: Calibra
           onChange={lightField.onChange}
         />
       )}
-      <Button
-        variant="secondary"
-        icon="flash-outline"
-        label={t('test.action')}
-        onPress={test.run}
-        isDisabled={!canTest}
-        isPending={test.isPending}
-      />
     </>
   );
 }
