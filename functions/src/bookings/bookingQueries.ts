@@ -1,14 +1,8 @@
-import {
-  DomainError,
-  getMembershipId,
-  removeDuplicates,
-  type Booking,
-  type Membership,
-} from '@soleira/domain';
+import { DomainError, getMembershipId, type Booking, type Membership } from '@soleira/domain';
 import type { Query } from 'firebase-admin/firestore';
 
 import { toTimestamp } from '../firestore/collections';
-import { findDocuments, requireDocument } from '../firestore/documents';
+import { findDocumentsByIds, requireDocument } from '../firestore/documents';
 import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
@@ -42,8 +36,5 @@ export function listBookerMemberships(
   bookings: Booking[]
 ): Promise<Membership[]> {
   const membershipIds = bookings.map(({ spaceId, userId }) => getMembershipId(spaceId, userId));
-  const references = removeDuplicates(membershipIds).map((id) =>
-    scope.collections.memberships.doc(id)
-  );
-  return findDocuments(scope, references);
+  return findDocumentsByIds(scope, scope.collections.memberships, membershipIds);
 }

@@ -6,7 +6,7 @@ import {
   type TimeInterval,
 } from '@soleira/domain';
 
-import { findDocuments, isAlreadyExistsError } from '../firestore/documents';
+import { findDocumentsByIds, isAlreadyExistsError } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import type { CallerContext, ServerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
@@ -57,10 +57,8 @@ export async function assertSlotsFree(
   { firestore, collections }: ServerContext,
   intervals: RoomInterval[]
 ): Promise<void> {
-  const references = intervals
-    .flatMap(buildSlots)
-    .map(({ id }) => collections.bookingSlots.doc(id));
-  const takenSlots = await findDocuments({ firestore }, references);
+  const slotIds = intervals.flatMap(buildSlots).map(({ id }) => id);
+  const takenSlots = await findDocumentsByIds({ firestore }, collections.bookingSlots, slotIds);
   if (takenSlots.length > 0) throw createSlotTakenError();
 }
 

@@ -4,7 +4,6 @@ import {
   calculateChargeMinutes,
   findExtensionViolation,
   isBookerGrant,
-  removeDuplicates,
   type CallableRequest,
   type CallableResponse,
   type Grant,
@@ -14,7 +13,7 @@ import { buildExtensionContent, notifyGuests } from './bookingNotifications';
 import { requireOwnBooking } from './bookingQueries';
 import { createSlots, runSlotTransaction } from './bookingSlots';
 import { getBookingEntryFields, openCreditLedger } from '../credits/creditLedger';
-import { findDocuments, requireDocument, updateDocument } from '../firestore/documents';
+import { findDocumentsByIds, requireDocument, updateDocument } from '../firestore/documents';
 import { listBookingGrants } from '../grants/grantQueries';
 import { requireActiveMember } from '../members/authorization';
 import { notifyUser } from '../messaging/notifyUser';
@@ -71,10 +70,8 @@ async function listExtendedGrants(
 ): Promise<Grant[]> {
   const bookingGrants = await listBookingGrants(context, bookingId);
   const grants = bookingGrants.filter((grant) => isBookerGrant(grant) || grant.isMeetingGuest);
-  const parentReferences = removeDuplicates(
-    grants.flatMap((grant) => grant.parentGrantId ?? [])
-  ).map((parentGrantId) => context.collections.grants.doc(parentGrantId));
-  const parents = await findDocuments(context, parentReferences);
+  const parentIds = grants.flatMap((grant) => grant.parentGrantId ?? []);
+  const parents = await findDocumentsByIds(context, context.collections.grants, parentIds);
   // The booker's grants are extended too, so only the other parents set a limit.
   const limitingParents = parents.filter((parent) => parent.bookingId !== bookingId);
 

@@ -1,6 +1,7 @@
-import { DomainError } from '@soleira/domain';
+import { DomainError, removeDuplicates } from '@soleira/domain';
 import {
   GrpcStatus,
+  type CollectionReference,
   type DocumentData,
   type DocumentReference,
   type Firestore,
@@ -59,6 +60,16 @@ export async function findDocuments<Document>(
 ): Promise<Document[]> {
   const documents = await findDocumentTuple<Document[]>(reader, references);
   return documents.filter((document) => document !== undefined);
+}
+
+/** Like `findDocuments`, and reads a repeated id once. */
+export function findDocumentsByIds<Document>(
+  reader: DocumentReader,
+  collection: CollectionReference<Document>,
+  ids: string[]
+): Promise<Document[]> {
+  const references = removeDuplicates(ids).map((id) => collection.doc(id));
+  return findDocuments(reader, references);
 }
 
 export async function queryDocuments<Document>(

@@ -5,7 +5,6 @@ import {
   formatInterval,
   formatTime,
   planMeetingShares,
-  removeDuplicates,
   requireMobilePhone,
   type Booking,
   type CallableRequest,
@@ -21,7 +20,7 @@ import { addInvitation, loadInvitationState, type InvitationText } from './addIn
 import { createActiveGrantQuery, listBookingGrants } from './grantQueries';
 import { grantTexts } from './texts';
 import { requireOwnBooking } from '../bookings/bookingQueries';
-import { findDocuments, queryDocuments, requireDocument } from '../firestore/documents';
+import { findDocumentsByIds, queryDocuments, requireDocument } from '../firestore/documents';
 import { requireActiveMember } from '../members/authorization';
 import { formatSmsName } from '../messaging/formatSmsName';
 import type { CallerContext } from '../runtime/context';
@@ -81,10 +80,8 @@ async function requireSharePlans(
     ...bookingGrants.filter((grant) => grant.userId === booking.userId),
     ...(await queryDocuments(scope, nonBookingGrantQuery)),
   ];
-  const doorReferences = removeDuplicates(bookerGrants.map((grant) => grant.doorId)).map((doorId) =>
-    scope.collections.doors.doc(doorId)
-  );
-  const doors = await findDocuments(scope, doorReferences);
+  const doorIds = bookerGrants.map((grant) => grant.doorId);
+  const doors = await findDocumentsByIds(scope, scope.collections.doors, doorIds);
 
   const plans = planMeetingShares(booking, doors, bookerGrants, scope.now);
   if (plans.length === 0) {

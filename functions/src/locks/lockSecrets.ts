@@ -1,9 +1,8 @@
-import { removeDuplicates } from '@soleira/domain';
 import { decodeBase64, encodeBase64, type LockCredentials } from '@soleira/lock-protocol';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from '../firestore/collections';
-import { findDocuments, requireDocument } from '../firestore/documents';
+import { findDocumentsByIds, requireDocument } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 
 /** Server only; the id is the lock's. It outlives a removal, so that late receipts are logged. */
@@ -39,7 +38,6 @@ export async function findLockCredentials(
   { firestore }: ServerContext,
   lockIds: string[]
 ): Promise<Map<string, LockCredentials>> {
-  const references = removeDuplicates(lockIds).map((id) => getLockSecrets(firestore).doc(id));
-  const secrets = await findDocuments({ firestore }, references);
+  const secrets = await findDocumentsByIds({ firestore }, getLockSecrets(firestore), lockIds);
   return new Map(secrets.map((secret) => [secret.id, toLockCredentials(secret)]));
 }

@@ -5,7 +5,7 @@ import {
   type LockStateAdditions,
 } from '@soleira/domain';
 
-import { findDocument, findDocuments } from '../firestore/documents';
+import { findDocument, findDocumentsByIds } from '../firestore/documents';
 import type { TransactionScope } from '../runtime/transaction';
 
 interface LockStateChange extends LockStateAdditions {
@@ -22,10 +22,8 @@ export async function advanceLockStates(
   changes: LockStateChange[]
 ): Promise<Map<string, LockState>> {
   const { lockStates } = scope.collections;
-  const storedStates = await findDocuments(
-    scope,
-    changes.map(({ doorId }) => lockStates.doc(doorId))
-  );
+  const doorIds = changes.map(({ doorId }) => doorId);
+  const storedStates = await findDocumentsByIds(scope, lockStates, doorIds);
   const statesByDoorId = new Map(storedStates.map((state) => [state.id, state]));
 
   for (const change of changes) {

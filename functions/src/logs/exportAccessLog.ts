@@ -1,14 +1,9 @@
-import {
-  removeDuplicates,
-  type AccessEvent,
-  type ExportPage,
-  type ExportRequest,
-} from '@soleira/domain';
+import { type AccessEvent, type ExportPage, type ExportRequest } from '@soleira/domain';
 
 import { exportPage, type ExportColumn } from './exportPage';
 import { loadPersonCells } from './loadPersonCells';
 import { EXPORT_TEXTS } from './texts';
-import { findDocuments } from '../firestore/documents';
+import { findDocumentsByIds } from '../firestore/documents';
 import { requireManager } from '../members/authorization';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
@@ -34,12 +29,10 @@ async function loadColumns(
   const userIds = events.flatMap(({ userId, sharedBy }) =>
     sharedBy ? [userId, sharedBy] : userId
   );
-  const doorReferences = removeDuplicates(events.map(({ doorId }) => doorId)).map((doorId) =>
-    context.collections.doors.doc(doorId)
-  );
+  const doorIds = events.map(({ doorId }) => doorId);
   const [getPerson, doors] = await Promise.all([
     loadPersonCells(context, request, userIds),
-    findDocuments(context, doorReferences),
+    findDocumentsByIds(context, context.collections.doors, doorIds),
   ]);
   const doorNames = new Map(doors.map(({ id, name }) => [id, name]));
   const texts = EXPORT_TEXTS[request.locale];

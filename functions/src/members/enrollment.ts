@@ -5,7 +5,6 @@ import {
   buildMemberGrant,
   buildMembership,
   DomainError,
-  removeDuplicates,
   type Door,
   type Membership,
   type Role,
@@ -17,7 +16,7 @@ import { requireManager } from './authorization';
 import { memberTexts } from './texts';
 import { addUser } from '../accounts/userRegistry';
 import { startAllowance } from '../credits/creditLedger';
-import { findDocuments, requireDocument } from '../firestore/documents';
+import { findDocumentsByIds, requireDocument } from '../firestore/documents';
 import { formatSmsName } from '../messaging/formatSmsName';
 import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
@@ -59,7 +58,7 @@ export async function requireEnrollmentPlan(
 
   const [space, doors] = await Promise.all([
     requireDocument(context, context.collections.spaces.doc(spaceId)),
-    requireSpaceDoors(context, spaceId, removeDuplicates(request.doorIds ?? [])),
+    requireSpaceDoors(context, spaceId, request.doorIds ?? []),
   ]);
   return { space, role, doors, usesCredits, monthlyAllowanceMinutes };
 }
@@ -69,8 +68,7 @@ async function requireSpaceDoors(
   spaceId: string,
   doorIds: string[]
 ): Promise<Door[]> {
-  const references = doorIds.map((doorId) => context.collections.doors.doc(doorId));
-  const doors = (await findDocuments(context, references)).filter(
+  const doors = (await findDocumentsByIds(context, context.collections.doors, doorIds)).filter(
     (door) => door.spaceId === spaceId && door.archivedAt === null
   );
   const missingDoorId = doorIds.find((doorId) => !doors.some(({ id }) => id === doorId));

@@ -2,7 +2,7 @@ import type { ImportRow, MembershipStatus } from '@soleira/domain';
 
 import { getMembershipReference } from './authorization';
 import { getUserPhones } from '../accounts/userRegistry';
-import { findDocuments } from '../firestore/documents';
+import { findDocuments, findDocumentsByIds } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 
 /**
@@ -14,11 +14,9 @@ export async function markExistingMembers(
   spaceId: string,
   fileRows: ImportRow[]
 ): Promise<{ rows: ImportRow[]; nonMemberUserIds: string[] }> {
-  const userPhones = getUserPhones(context.firestore);
-  const phoneReferences = fileRows.flatMap(({ status, phone }) =>
-    status === 'new' && phone ? userPhones.doc(phone) : []
-  );
-  const userIds = (await findDocuments(context, phoneReferences)).map(({ userId }) => userId);
+  const phones = fileRows.flatMap(({ status, phone }) => (status === 'new' && phone ? phone : []));
+  const userPhones = await findDocumentsByIds(context, getUserPhones(context.firestore), phones);
+  const userIds = userPhones.map(({ userId }) => userId);
   const memberships = await findDocuments(
     context,
     userIds.map((userId) => getMembershipReference(context, spaceId, userId))

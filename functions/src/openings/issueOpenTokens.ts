@@ -1,7 +1,6 @@
 import {
   getTokenValidity,
   isInternetOpeningAllowed,
-  removeDuplicates,
   type CallableResponse,
   type Door,
   type Grant,
@@ -11,7 +10,7 @@ import {
 } from '@soleira/domain';
 import { deriveDeviceKey, encodeBase64, NONCE_LENGTH, signOpenToken } from '@soleira/lock-protocol';
 
-import { findDocuments, queryDocuments } from '../firestore/documents';
+import { findDocumentsByIds, queryDocuments } from '../firestore/documents';
 import { createActiveGrantQuery } from '../grants/grantQueries';
 import { findLockCredentials } from '../locks/lockSecrets';
 import { generateRandomBytes } from '../locks/randomBytes';
@@ -54,29 +53,17 @@ async function loadInstalledLocks(
   grants: Grant[]
 ): Promise<InstalledLock[]> {
   const { collections } = context;
-  const doorIds = removeDuplicates(grants.map(({ doorId }) => doorId));
-  const spaceIds = removeDuplicates(grants.map(({ spaceId }) => spaceId));
+  const doorIds = grants.map(({ doorId }) => doorId);
+  const spaceIds = grants.map(({ spaceId }) => spaceId);
   const [doors, states, spaces] = await Promise.all([
-    findDocuments(
-      context,
-      doorIds.map((id) => collections.doors.doc(id))
-    ),
-    findDocuments(
-      context,
-      doorIds.map((id) => collections.lockStates.doc(id))
-    ),
-    findDocuments(
-      context,
-      spaceIds.map((id) => collections.spaces.doc(id))
-    ),
+    findDocumentsByIds(context, collections.doors, doorIds),
+    findDocumentsByIds(context, collections.lockStates, doorIds),
+    findDocumentsByIds(context, collections.spaces, spaceIds),
   ]);
 
   const lockIds = doors.flatMap(({ lockId }) => lockId ?? []);
   const [locks, credentialsByLockId] = await Promise.all([
-    findDocuments(
-      context,
-      lockIds.map((id) => collections.locks.doc(id))
-    ),
+    findDocumentsByIds(context, collections.locks, lockIds),
     findLockCredentials(context, lockIds),
   ]);
 

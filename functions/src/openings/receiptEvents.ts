@@ -1,15 +1,9 @@
-import {
-  removeDuplicates,
-  wasAccessWithdrawn,
-  type AccessEvent,
-  type Device,
-  type Grant,
-} from '@soleira/domain';
+import { wasAccessWithdrawn, type AccessEvent, type Device, type Grant } from '@soleira/domain';
 import type { Receipt } from '@soleira/lock-protocol';
 
 import { deriveAttemptDocumentId } from './attemptIds';
 import { getCommandReference, type LockCommand } from './lockCommands';
-import { findDocuments, updateDocument } from '../firestore/documents';
+import { findDocuments, findDocumentsByIds, updateDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import type { TransactionScope } from '../runtime/transaction';
 
@@ -28,24 +22,15 @@ export async function loadReceiptDocuments(
   receipts: Receipt[]
 ): Promise<ReceiptDocuments> {
   const { firestore, collections } = scope;
-  const grantIds = removeDuplicates(receipts.flatMap(({ grantId }) => grantId ?? []));
-  const deviceIds = removeDuplicates(receipts.map(({ deviceId }) => deviceId));
-  const eventIds = removeDuplicates(receipts.map(deriveAttemptDocumentId));
+  const grantIds = receipts.flatMap(({ grantId }) => grantId ?? []);
+  const deviceIds = receipts.map(({ deviceId }) => deviceId);
+  const eventIds = receipts.map(deriveAttemptDocumentId);
   const remoteReceipts = receipts.filter(({ channel }) => channel === 'internet');
 
   const [grants, events, devices, commands] = await Promise.all([
-    findDocuments(
-      scope,
-      grantIds.map((id) => collections.grants.doc(id))
-    ),
-    findDocuments(
-      scope,
-      eventIds.map((id) => collections.accessEvents.doc(id))
-    ),
-    findDocuments(
-      { firestore },
-      deviceIds.map((id) => collections.devices.doc(id))
-    ),
+    findDocumentsByIds(scope, collections.grants, grantIds),
+    findDocumentsByIds(scope, collections.accessEvents, eventIds),
+    findDocumentsByIds({ firestore }, collections.devices, deviceIds),
     findDocuments(
       { firestore },
       remoteReceipts.map((receipt) => getCommandReference(scope, receipt))

@@ -1,5 +1,4 @@
 import {
-  removeDuplicates,
   unconfirmedEventSchema,
   type Grant,
   type UnconfirmedEvent,
@@ -7,7 +6,7 @@ import {
 } from '@soleira/domain';
 
 import { deriveAttemptDocumentId } from './attemptIds';
-import { findDocuments, isAlreadyExistsError } from '../firestore/documents';
+import { findDocumentsByIds, isAlreadyExistsError } from '../firestore/documents';
 import type { CallerContext, ServerContext } from '../runtime/context';
 
 export function ignoreAlreadyExistsError(error: unknown): void {
@@ -45,17 +44,11 @@ export async function storeUnconfirmedEvents(
   items: unknown[]
 ): Promise<UploadStatus[]> {
   const events = items.map(parseEvent);
-  const grantIds = removeDuplicates(events.flatMap((event) => event?.grantId ?? []));
-  const lockIds = removeDuplicates(events.flatMap((event) => event?.lockId ?? []));
+  const grantIds = events.flatMap((event) => event?.grantId ?? []);
+  const lockIds = events.flatMap((event) => event?.lockId ?? []);
   const [grants, locks] = await Promise.all([
-    findDocuments(
-      context,
-      grantIds.map((id) => context.collections.grants.doc(id))
-    ),
-    findDocuments(
-      context,
-      lockIds.map((id) => context.collections.locks.doc(id))
-    ),
+    findDocumentsByIds(context, context.collections.grants, grantIds),
+    findDocumentsByIds(context, context.collections.locks, lockIds),
   ]);
 
   return Promise.all(

@@ -1,13 +1,12 @@
 import type { Door, Room } from '@soleira/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { findDocuments } from '../firestore/documents';
+import { findDocumentsByIds } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
 export function listRoomDoors(context: ServerContext, room: Room): Promise<Door[]> {
-  const references = room.doorIds.map((doorId) => context.collections.doors.doc(doorId));
-  return findDocuments(context, references);
+  return findDocumentsByIds(context, context.collections.doors, room.doorIds);
 }
 
 /** Does nothing for a door without a room. */
