@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { nameField } from '@soleira/domain';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
@@ -7,13 +6,17 @@ import { useAction } from './useAction';
 import { useAccount } from '../context/AccountContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { updateDisplayName } from '../services/userService';
+import { createFormResolver } from '../utils/createFormResolver';
 
 const formSchema = object({ displayName: nameField });
 
 export function useDisplayNameForm(displayName: string, onSaved?: () => void) {
   const { firestore } = useRuntime();
   const { userId } = useAccount();
-  const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { displayName } });
+  const form = useForm({
+    resolver: createFormResolver(formSchema),
+    defaultValues: { displayName },
+  });
 
   const submission = useAction(() =>
     form.handleSubmit(async (values) => {

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { managerNoteField } from '@soleira/domain';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 const cancellationSchema = object({ reason: managerNoteField.required() });
@@ -11,7 +11,7 @@ const cancellationSchema = object({ reason: managerNoteField.required() });
 export function useManagerCancellation(bookingId: string, onCancelled: () => void) {
   const { api } = useRuntime();
   const form = useForm({
-    resolver: yupResolver(cancellationSchema),
+    resolver: createFormResolver(cancellationSchema),
     defaultValues: { reason: '' },
   });
   const submission = useAction(() =>

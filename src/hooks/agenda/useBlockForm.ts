@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   findBlockViolation,
   getLocalDay,
@@ -11,6 +10,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useAffectedBookings } from './useAffectedBookings';
 import { useRuntime } from '../../context/RuntimeContext';
 import { BULK_CANCELLATION_OPTIONS } from '../../services/agendaService';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useFrozenValue } from '../bookings/useFrozenValue';
 import { useAction } from '../useAction';
 import { useErrorMessage } from '../useErrorMessage';
@@ -41,7 +41,7 @@ export function useBlockForm({
   const now = useNow();
   const initialStart = Math.max(dayStartsAt, getSlotStart(now, timezone));
   const { control, formState, handleSubmit } = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: {
       roomId,
       startsAt: initialStart,

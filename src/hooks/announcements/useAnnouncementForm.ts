@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { announcementTextSchema, MINUTE_MS, type CallableRequest } from '@soleira/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 const SEND_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -14,7 +14,7 @@ type AnnouncementRequest = CallableRequest<'sendAnnouncement'>;
 export function useAnnouncementForm(spaceId: string, onSent: (recipientCount: number) => void) {
   const { api, gateways } = useRuntime();
   const form = useForm({
-    resolver: yupResolver(announcementTextSchema),
+    resolver: createFormResolver(announcementTextSchema),
     defaultValues: { title: '', body: '' },
   });
   const [request, setRequest] = useState<AnnouncementRequest | null>(null);

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   DEFAULT_DOOR_FIELDS,
   doorFieldsSchema,
@@ -9,6 +8,7 @@ import {
 import { useForm } from 'react-hook-form';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 export const NEW_DOOR_FIELDS: DoorFields = { name: '', ...DEFAULT_DOOR_FIELDS };
@@ -19,7 +19,7 @@ const GRANT_REWRITE_OPTIONS = { timeoutMs: 2 * MINUTE_MS };
 export function useDoorForm(spaceId: string, door: Door | undefined, onSaved: () => void) {
   const { api } = useRuntime();
   const form = useForm<DoorFields>({
-    resolver: yupResolver(doorFieldsSchema),
+    resolver: createFormResolver(doorFieldsSchema),
     defaultValues: door ?? NEW_DOOR_FIELDS,
   });
   const { dirtyFields, isDirty } = form.formState;

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { getLockSettings, lockSettingsSchema, type LockSettings } from '@soleira/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { useLockAction } from './useLockAction';
 import { runTestActuation } from '../../services/lockSetup/calibration';
 import type { LockTarget } from '../../services/lockSetup/lockConnection';
 import type { LockSession } from '../../services/lockSetup/lockSession';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { logError } from '../../utils/logError';
 import { useIsOnline } from '../useConnectivity';
 
@@ -23,7 +23,7 @@ export function useCalibration(
   const isOnline = useIsOnline();
   const [testedSettings, setTestedSettings] = useState<LockSettings | null>(null);
   const form = useForm<LockSettings>({
-    resolver: yupResolver(lockSettingsSchema),
+    resolver: createFormResolver(lockSettingsSchema),
     values: getLockSettings(storedSettings),
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { doorFieldsSchema, type DoorFields } from '@soleira/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { NEW_DOOR_FIELDS } from '../doors/useDoorForm';
 import { useAction } from '../useAction';
 
@@ -20,7 +20,7 @@ export function useDoorAssignment(options: DoorAssignmentOptions) {
   const { api } = useRuntime();
   const [doorId, setDoorId] = useState(initialDoorId);
   const form = useForm<DoorFields>({
-    resolver: yupResolver(doorFieldsSchema),
+    resolver: createFormResolver(doorFieldsSchema),
     defaultValues: NEW_DOOR_FIELDS,
   });
 

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { parseSerial } from '@soleira/lock-protocol/phone';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
+import { createFormResolver } from '../../utils/createFormResolver';
 import { usePermission } from '../usePermission';
 
 const SEARCH_METHODS = ['qr', 'bluetooth', 'serial'] as const;
@@ -18,7 +18,7 @@ export function useLockSearch() {
   const camera = usePermission('camera');
   const [selectedMethod, selectMethod] = useState<SearchMethod>('qr');
   const serialForm = useForm({
-    resolver: yupResolver(serialFormSchema),
+    resolver: createFormResolver(serialFormSchema),
     defaultValues: { serial: '' },
   });
 

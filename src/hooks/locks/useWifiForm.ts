@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -12,6 +11,7 @@ import {
   wifiNetworkSchema,
   type WifiNetwork,
 } from '../../services/lockSetup/wifi';
+import { createFormResolver } from '../../utils/createFormResolver';
 
 export type WifiForm = ReturnType<typeof useWifiForm>;
 
@@ -23,7 +23,7 @@ export function useWifiForm(
 ) {
   const [scannedSsids, setScannedSsids] = useState<string[]>();
   const form = useForm<WifiNetwork>({
-    resolver: yupResolver(wifiNetworkSchema),
+    resolver: createFormResolver(wifiNetworkSchema),
     defaultValues: { ssid: '', password: '' },
   });
 

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { BOOKING_HORIZON_DAYS, DAY_MS, managerNoteField, type Room } from '@soleira/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -6,6 +5,7 @@ import { object } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
 import { BULK_CANCELLATION_OPTIONS } from '../../services/agendaService';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAffectedBookings } from '../agenda/useAffectedBookings';
 import { useFrozenValue } from '../bookings/useFrozenValue';
 import { useAction } from '../useAction';
@@ -22,7 +22,7 @@ export function useRoomArchival({ id: roomId, spaceId }: Room, onArchived: () =>
     startsAt,
     endsAt: startsAt + PREVIEW_RANGE_MS,
   });
-  const form = useForm({ resolver: yupResolver(formSchema), defaultValues: { reason: '' } });
+  const form = useForm({ resolver: createFormResolver(formSchema), defaultValues: { reason: '' } });
   const submission = useAction(() =>
     form.handleSubmit(async ({ reason }) => {
       await api.callFunction('archiveRoom', { roomId, reason }, BULK_CANCELLATION_OPTIONS);

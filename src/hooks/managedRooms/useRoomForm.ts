@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   MAX_ROOM_RESOURCES,
   normalizeName,
@@ -15,6 +14,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from '../../context/RuntimeContext';
 import { createRoomPhotoDraft } from '../../services/roomPhotoDraft';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 import { useRooms } from '../useSpaceData';
 
@@ -41,7 +41,7 @@ export function useRoomForm(spaceId: string, room: Room | undefined, onSaved: ()
 
   const { name, capacity, resources, creditsPerHour } = room ?? NEW_ROOM_FIELDS;
   const form = useForm<RoomFormValues>({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { name, capacity, resources, creditsPerHour, typedResource: '' },
   });
   const [initialRoom] = useState(room);

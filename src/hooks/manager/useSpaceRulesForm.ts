@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   bookableDaySchema,
   booleanField,
@@ -13,6 +12,7 @@ import { useForm } from 'react-hook-form';
 import { object, type InferType } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 export const DEFAULT_HOURS = { startMinute: 8 * 60, endMinute: 20 * 60 };
@@ -29,7 +29,7 @@ export type SpaceRulesValues = InferType<typeof formSchema>;
 export function useSpaceRulesForm(space: Space, onSaved: () => void) {
   const { api } = useRuntime();
   const form = useForm<SpaceRulesValues>({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     // `space` may come from the cache; unedited fields follow the server's version when it arrives.
     resetOptions: { keepDirtyValues: true, keepDirty: true },
     values: {

@@ -1,10 +1,10 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { booleanField, managerNoteField, textField, type Membership } from '@soleira/domain';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { allowanceHoursField } from './enrollmentForm';
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { formatHoursEntry, parseHoursEntry } from '../../utils/hoursEntry';
 import { useAction } from '../useAction';
 
@@ -19,7 +19,7 @@ export function useAllowanceForm(membership: Membership, onSaved: () => void) {
   const { spaceId, userId } = membership;
   const { api } = useRuntime();
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(allowanceSchema),
+    resolver: createFormResolver(allowanceSchema),
     defaultValues: { allowanceHours: formatHoursEntry(membership.monthlyAllowanceMinutes) },
   });
 
@@ -39,7 +39,7 @@ export type AdjustmentForm = ReturnType<typeof useAdjustmentForm>;
 export function useAdjustmentForm({ spaceId, userId }: Membership, onSaved: () => void) {
   const { api } = useRuntime();
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(adjustmentSchema),
+    resolver: createFormResolver(adjustmentSchema),
     defaultValues: { isDeduction: false, hours: '', note: '' },
   });
 

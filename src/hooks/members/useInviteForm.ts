@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { createEnumField, nameField, ROLES, type Door } from '@soleira/domain';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import {
 } from './enrollmentForm';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { StackParams } from '../../navigation/types';
+import { createFormResolver } from '../../utils/createFormResolver';
 import {
   EMPTY_PHONE_ENTRY,
   getEntryPhone,
@@ -37,7 +37,7 @@ export function useInviteForm(
 ) {
   const { api } = useRuntime();
   const form = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: {
       ...getDefaultEnrollment(doors),
       displayName,

@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { countImportRows, type Door, type ImportRow } from '@soleira/domain';
 import { useState } from 'react';
 import { useForm, useFormContext } from 'react-hook-form';
@@ -12,6 +11,7 @@ import {
 import type { ImportPreview } from './useImportPreview';
 import { useRuntime } from '../../context/RuntimeContext';
 import { buildImportProgressQuery, importMembers } from '../../services/memberImportService';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 import { useLiveList } from '../useLiveData';
 
@@ -19,7 +19,7 @@ export type MemberImport = ReturnType<typeof useMemberImport>;
 
 export function useImportForm(doors: Door[]) {
   return useForm({
-    resolver: yupResolver(enrollmentFormSchema),
+    resolver: createFormResolver(enrollmentFormSchema),
     defaultValues: getDefaultEnrollment(doors),
   });
 }

@@ -1,9 +1,9 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { nameField, type CallableRequest, type Membership } from '@soleira/domain';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 type MembershipChanges = Omit<CallableRequest<'updateMembership'>, 'spaceId' | 'userId'>;
@@ -21,7 +21,7 @@ export function useMembershipUpdate({ spaceId, userId }: Membership, onSaved?: (
 export function useRenameForm(membership: Membership, onSaved: () => void) {
   const update = useMembershipUpdate(membership, onSaved);
   const { control, handleSubmit } = useForm({
-    resolver: yupResolver(renameSchema),
+    resolver: createFormResolver(renameSchema),
     defaultValues: { displayName: membership.displayName },
   });
   return { control, submission: { ...update, run: () => void handleSubmit(update.run)() } };

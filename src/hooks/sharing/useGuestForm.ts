@@ -1,8 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { EMPTY_PHONE_ENTRY, getEntryPhone, phoneEntryField } from '../../utils/phoneEntry';
 import { useAction } from '../useAction';
 
@@ -12,7 +12,7 @@ const formSchema = object({ phoneEntry: phoneEntryField });
 export function useGuestForm(bookingId: string, onInvited: () => void) {
   const { api } = useRuntime();
   const form = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { phoneEntry: EMPTY_PHONE_ENTRY },
   });
 

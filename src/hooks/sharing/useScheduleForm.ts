@@ -1,15 +1,18 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { grantRequestSchemas, type Grant } from '@soleira/domain';
 import { useForm } from 'react-hook-form';
 
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { useAction } from '../useAction';
 
 const formSchema = grantRequestSchemas.setGrantSchedule.pick(['schedule']);
 
 export function useScheduleForm(grant: Grant, onSaved: () => void) {
   const { api } = useRuntime();
-  const form = useForm({ resolver: yupResolver(formSchema), values: { schedule: grant.schedule } });
+  const form = useForm({
+    resolver: createFormResolver(formSchema),
+    values: { schedule: grant.schedule },
+  });
 
   const submission = useAction(() =>
     form.handleSubmit(async ({ schedule }) => {

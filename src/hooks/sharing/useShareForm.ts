@@ -1,4 +1,3 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   addLocalDays,
   createEnumField,
@@ -14,6 +13,7 @@ import { object, type InferType } from 'yup';
 
 import type { SharePlanner } from './useSharePlanner';
 import { useRuntime } from '../../context/RuntimeContext';
+import { createFormResolver } from '../../utils/createFormResolver';
 import { EMPTY_PHONE_ENTRY, getEntryPhone, phoneEntryField } from '../../utils/phoneEntry';
 import { useAction } from '../useAction';
 
@@ -49,7 +49,7 @@ function buildShareRequest({
 export function useShareForm(planner: SharePlanner, defaultParent: Grant, onShared: () => void) {
   const { api, clock } = useRuntime();
   const form = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: buildDefaultValues(defaultParent, clock.getTime()),
   });
   const [type, period, schedule] = useWatch({
