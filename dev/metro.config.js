@@ -1,12 +1,13 @@
 const path = require('node:path');
 
-const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+
+const createBaseConfig = require('../metro.base');
 
 const repositoryRoot = path.dirname(__dirname);
 
 module.exports = withNativeWind(
-  { ...getDefaultConfig(__dirname), watchFolders: [repositoryRoot] },
+  { ...createBaseConfig(__dirname), watchFolders: [repositoryRoot] },
   {
     input: path.join(repositoryRoot, 'global.css'),
     configPath: path.join(repositoryRoot, 'tailwind.config.js'),

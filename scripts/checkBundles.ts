@@ -4,8 +4,7 @@ import path from 'node:path';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
-/** Catches growth. It is above the target in docs/performance.md, which the app misses. */
-const MAX_BYTECODE_BYTES = 7_800_000;
+const MAX_BYTECODE_BYTES = 7_500_000;
 const NON_PRODUCTION_PATH_PATTERN = /^\/?(dev|tests|benchmarks)\//;
 
 function assertProductionSources(
