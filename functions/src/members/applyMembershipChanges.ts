@@ -8,9 +8,11 @@ import {
 
 import { assertNotLastManager } from './assertNotLastManager';
 import { updateDocument } from '../firestore/documents';
+import { buildRevocationContent, notifyHolders } from '../grants/grantNotifications';
 import { listUserChainGrants } from '../grants/grantQueries';
 import { reduceGrants, revokeGrants } from '../grants/reduceGrants';
 import { advanceLockStates } from '../locks/lockStates';
+import type { CallerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
 /** Only the fields whose value differs from the stored one. */
@@ -23,7 +25,7 @@ type MembershipChanges = Partial<
  * writes: call it between a transaction's reads and its writes.
  */
 export async function applyMembershipChanges(
-  scope: TransactionScope,
+  scope: TransactionScope<CallerContext>,
   membership: Membership,
   changes: MembershipChanges
 ): Promise<void> {
@@ -32,7 +34,10 @@ export async function applyMembershipChanges(
   if (!isActiveManager(updated)) await assertNotLastManager(scope, membership);
   const grants = await listUserChainGrants(scope, membership.spaceId, membership.userId);
 
-  if (status === 'removed') await revokeGrants(scope, grants);
+  if (status === 'removed') {
+    await revokeGrants(scope, grants);
+    await notifyHolders(scope, grants, buildRevocationContent);
+  }
   if (status === 'suspended') await suspendGrants(scope, membership, grants);
   if (status === 'active') await restoreGrants(scope, membership, grants);
   if (displayName !== undefined) renameHolder(scope, grants, displayName);

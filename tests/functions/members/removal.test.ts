@@ -60,6 +60,17 @@ describe('removing a member', () => {
     expect(await countTokens(member, colleague, guest)).toEqual([1, 0, 0]);
   });
 
+  it('notifies each person who loses a key, once', async () => {
+    const { server, member, colleague, guest, updateMember } = await createShareChainScenario();
+
+    await updateMember(member, REMOVAL);
+
+    const notifications = await server.listDocuments('notifications');
+    expect(notifications.map(({ userId, topic }) => [userId, topic]).sort()).toEqual(
+      [member, colleague, guest].map(({ userId }) => [userId, 'key_revoked']).sort()
+    );
+  });
+
   it('cancels and refunds their upcoming booking', async () => {
     const { server, member, updateMember, readMembership } = await createBookedScenario();
 
