@@ -1,7 +1,6 @@
 import {
   assertRoomNotArchived,
   calculateChargeMinutes,
-  DomainError,
   findBookingViolation,
   getWeeklyInterval,
   removeDuplicates,
@@ -12,12 +11,10 @@ import {
 import { addBooking } from './addBooking';
 import { buildConfirmationContent } from './bookingNotifications';
 import { assertSlotsFree, runSlotTransaction } from './bookingSlots';
+import { loadBookingDocuments } from './loadBookingDocuments';
 import { openCreditLedger } from '../credits/creditLedger';
-import { findDocumentTuple, requireDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
-import { assertActiveMember, getMembershipReference } from '../members/authorization';
 import { addNotification } from '../messaging/notifyUser';
-import { listRoomDoors } from '../rooms/roomDoors';
 import type { CallerContext } from '../runtime/context';
 
 export function deriveBookingId(userId: string, requestId: string, bookingIndex: number): string {
@@ -28,31 +25,22 @@ export function createWeeklyBookings(
   context: CallerContext,
   { requestId, roomId, weekOffsets, ...firstInterval }: CallableRequest<'createWeeklyBookings'>
 ): Promise<CallableResponse<'createWeeklyBookings'>> {
-  const { caller, collections } = context;
   const occurrences = removeDuplicates(weekOffsets)
     .sort((first, second) => first - second)
     .map((weekOffset, index) => ({
       weekOffset,
-      id: deriveBookingId(caller.userId, requestId, index),
+      id: deriveBookingId(context.caller.userId, requestId, index),
     }));
-  const bookingReferences = occurrences.map(({ id }) => collections.bookings.doc(id));
+  const bookingIds = occurrences.map(({ id }) => id);
   let attemptCount = 0;
 
   return runSlotTransaction(context, async (scope) => {
     attemptCount += 1;
-    const room = await requireDocument(scope, collections.rooms.doc(roomId));
-    const [[membership, space, user, ...bookings], doors] = await Promise.all([
-      findDocumentTuple(scope, [
-        getMembershipReference(scope, room.spaceId, caller.userId),
-        collections.spaces.doc(room.spaceId),
-        collections.users.doc(caller.userId),
-        ...bookingReferences,
-      ]),
-      listRoomDoors(scope, room),
-    ]);
-    assertActiveMember(membership, room.spaceId, caller.userId);
-    if (!space) throw new DomainError('not_found', `Space ${room.spaceId} does not exist`);
-    const storedBookings = bookings.filter((booking) => booking !== undefined);
+    const { room, space, membership, user, doors, storedBookings } = await loadBookingDocuments(
+      scope,
+      roomId,
+      bookingIds
+    );
     if (storedBookings.length > 0) return { bookingIds: storedBookings.map(({ id }) => id) };
     assertRoomNotArchived(room);
 
@@ -80,6 +68,6 @@ export function createWeeklyBookings(
       const recipient = { userId: user.id, locale: user.locale, devices: [] };
       addNotification(scope, recipient, buildConfirmationContent(firstBooking, repeats));
     }
-    return { bookingIds: occurrences.map(({ id }) => id) };
+    return { bookingIds };
   });
 }
