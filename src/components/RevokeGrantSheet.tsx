@@ -8,8 +8,8 @@ import { useRevocation } from '../hooks/sharing/useRevocation';
 import { useIsOnline } from '../hooks/useConnectivity';
 
 interface RevokeGrantSheetProps {
-  /** As it was before the revocation. */
-  grant: Grant;
+  /** One grant, or those that a meeting guest received together, as before the revocation. */
+  grants: [Grant, ...Grant[]];
   onClose: () => void;
 }
 
@@ -18,11 +18,11 @@ function selectTextKey(grant: Grant) {
   return grant.isMeetingGuest ? 'meeting' : 'key';
 }
 
-/** Asks for confirmation, then stays open to say whether the lock has received the revocation. */
-export function RevokeGrantSheet({ grant, onClose }: RevokeGrantSheetProps) {
+/** Asks for confirmation, then stays open to say whether each lock has received the revocation. */
+export function RevokeGrantSheet({ grants, onClose }: RevokeGrantSheetProps) {
+  const [grant] = grants;
   const { t } = useTranslation(['sharing', 'common']);
   const isOnline = useIsOnline();
-  const currentGrant = useGrant(grant.id).data;
   const { submission, isRevoked } = useRevocation(grant.id);
   const textKey = `revoke.${selectTextKey(grant)}.${isRevoked ? 'result' : 'question'}` as const;
 
@@ -56,7 +56,12 @@ export function RevokeGrantSheet({ grant, onClose }: RevokeGrantSheetProps) {
       <Typography color="secondary">
         {t(`${textKey}.message`, { name: formatHolderName(grant), door: grant.doorName })}
       </Typography>
-      {isRevoked && currentGrant && <RevocationNotice grant={currentGrant} />}
+      {isRevoked && grants.map(({ id }) => <LiveRevocationNotice key={id} grantId={id} />)}
     </BottomSheet>
   );
+}
+
+function LiveRevocationNotice({ grantId }: { grantId: string }) {
+  const grant = useGrant(grantId).data;
+  return grant && <RevocationNotice grant={grant} />;
 }

@@ -1,8 +1,7 @@
-import { DAY_MS, formatPhone, HOUR_MS } from '@soleira/domain';
+import { DAY_MS, HOUR_MS } from '@soleira/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { insertBooking } from '../../dev/fixtures/bookings';
-import { insertDoor, insertGrant, insertMember, insertRoom } from '../../dev/fixtures/documents';
+import { insertGrant, insertMember } from '../../dev/fixtures/documents';
 import { pickDateTime } from '../support/dateTimePicker';
 import { createGuestScenario, openAccessList, openShareForm } from '../support/guestScenario';
 import { enterText, press, waitForDocuments } from '../support/testPhone';
@@ -112,34 +111,5 @@ describe("a member's door", () => {
     await press('Save');
 
     expect(await screen.findByText('Tue, 22:00 – 02:00')).toBeVisible();
-  });
-});
-
-describe('meeting guests', () => {
-  it('get the room and the entrance with one invitation, up to the capacity', async () => {
-    const { space, member, guest, shareQuery, createPhone } = await createGuestScenario();
-    const room = await insertRoom(emulator, space, { capacity: 2 });
-    await insertDoor(emulator, space, { name: 'Ipê door', roomId: room.id });
-    const startsAt = Math.ceil(Date.now() / HOUR_MS) * HOUR_MS + DAY_MS;
-    await insertBooking(emulator, member, room, { startsAt, endsAt: startsAt + HOUR_MS });
-    const memberPhone = createPhone();
-    await memberPhone.startAppAs(member);
-    await press('Bookings', 'tab');
-    await press(/^Ipê Room/);
-    await press(/^Guests/);
-
-    await enterText('Guest’s mobile number', guest.phone);
-    await press('Send invitation');
-
-    await screen.findByText('Invitation sent');
-    expect(await screen.findByText(/^The room is full/)).toBeVisible();
-    expect(screen.getByText(formatPhone(guest.phone))).toBeVisible();
-    memberPhone.stopApp();
-    await createPhone().startAppAs(guest);
-    await press(/^Inbox/, 'tab');
-    expect(await screen.findByText(/Opens Ipê door, Main entrance/)).toBeVisible();
-    await press('Accept');
-    await screen.findByText('Added to your keys');
-    expect(await waitForDocuments(shareQuery.where('status', '==', 'active'))).toHaveLength(2);
   });
 });

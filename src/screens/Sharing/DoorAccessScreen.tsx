@@ -59,7 +59,7 @@ export function DoorAccessScreen({ route, navigation }: ScreenProps<'DoorAccess'
         list={lists[listName]}
         getSectionTitle={getSectionTitle}
         renderItem={(grant) => (
-          <GrantRow grants={[grant]} now={now} onRevoke={setGrantToRevoke}>
+          <GrantRow grants={[grant]} now={now} onRevoke={() => setGrantToRevoke(grant)}>
             <GrantTerms grant={grant} showsSharer={isManager} />
           </GrantRow>
         )}
@@ -80,7 +80,7 @@ export function DoorAccessScreen({ route, navigation }: ScreenProps<'DoorAccess'
         }
       />
       {grantToRevoke && (
-        <RevokeGrantSheet grant={grantToRevoke} onClose={() => setGrantToRevoke(null)} />
+        <RevokeGrantSheet grants={[grantToRevoke]} onClose={() => setGrantToRevoke(null)} />
       )}
     </>
   );

@@ -12,7 +12,7 @@ interface GrantRowProps {
   /** One grant, or those that a meeting guest received together. */
   grants: [Grant, ...Grant[]];
   now: number;
-  onRevoke: (grant: Grant) => void;
+  onRevoke: () => void;
   /** Shown under the holder's name and number. */
   children?: ReactNode;
 }
@@ -29,7 +29,7 @@ export function GrantRow({ grants, now, onRevoke, children }: GrantRowProps) {
       actionIcon="trash-outline"
       actionLabel={t('revoke.action')}
       isEnabled={isLive && isOnline}
-      onSwipe={() => onRevoke(grant)}>
+      onSwipe={onRevoke}>
       <Card className="gap-3 px-4 py-3.5">
         <View className="flex-row gap-3">
           <Avatar name={grant.holderName} />
@@ -52,7 +52,7 @@ export function GrantRow({ grants, now, onRevoke, children }: GrantRowProps) {
               icon="trash-outline"
               label={t('revoke.actionForHolder', { name })}
               isDisabled={!isOnline}
-              onPress={() => onRevoke(grant)}
+              onPress={onRevoke}
             />
           )}
         </View>

@@ -1,4 +1,4 @@
-import { getAccessWindow, type Booking, type Grant } from '@soleira/domain';
+import { getAccessWindow, type Booking, type Invitation } from '@soleira/domain';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export function MeetingGuestList({ booking }: { booking: Booking }) {
   const { guests, seats, violation } = useMeetingGuests(booking, now);
   const doorNames = useMeetingDoorNames(booking, now);
   const { form, submission } = useGuestForm(booking.id, () => showToast(t('guest.invited')));
-  const [grantToRevoke, setGrantToRevoke] = useState<Grant | null>(null);
+  const [invitationToRevoke, setInvitationToRevoke] = useState<Invitation | null>(null);
 
   const noDoorsMessage = doorNames?.length === 0 ? t('errors:no_meeting_doors') : undefined;
   const refusalMessage = violation ? getErrorMessage(violation) : noDoorsMessage;
@@ -61,7 +61,11 @@ export function MeetingGuestList({ booking }: { booking: Booking }) {
         list={guests}
         getSectionTitle={() => seats && t('meeting.seats', seats)}
         renderItem={({ invitation }) => (
-          <GrantRow grants={invitation} now={now} onRevoke={setGrantToRevoke} />
+          <GrantRow
+            grants={invitation}
+            now={now}
+            onRevoke={() => setInvitationToRevoke(invitation)}
+          />
         )}
         emptyMessage={
           refusalMessage
@@ -76,8 +80,8 @@ export function MeetingGuestList({ booking }: { booking: Booking }) {
           !refusalMessage && <SubmitButton label={t('guest.invite')} submission={submission} />
         }
       />
-      {grantToRevoke && (
-        <RevokeGrantSheet grant={grantToRevoke} onClose={() => setGrantToRevoke(null)} />
+      {invitationToRevoke && (
+        <RevokeGrantSheet grants={invitationToRevoke} onClose={() => setInvitationToRevoke(null)} />
       )}
       <DiscardGuard isEnabled={form.formState.isDirty && !submission.isPending} />
     </>

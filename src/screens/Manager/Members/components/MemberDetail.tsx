@@ -97,7 +97,7 @@ export function MemberDetail({ membership }: { membership: Membership }) {
         <GrantDoorsSheet {...sheetProps} doors={activeSheet.doors} />
       )}
       {activeSheet?.name === 'revoke' && (
-        <RevokeGrantSheet grant={activeSheet.grant} onClose={closeSheet} />
+        <RevokeGrantSheet grants={[activeSheet.grant]} onClose={closeSheet} />
       )}
     </Page>
   );
