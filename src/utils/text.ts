@@ -10,6 +10,11 @@ export function joinCaption(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** For a preview of a few lines, which would otherwise spend one on a paragraph break. */
+export function removeBlankLines(text: string): string {
+  return text.replace(/\n\s*\n/g, '\n');
+}
+
 export function compareNames(first: string, second: string): number {
   return NAME_COLLATOR.compare(first, second);
 }

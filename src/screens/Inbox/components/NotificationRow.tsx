@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { TopicIcon } from './TopicIcon';
 import { Card, ItemRow, Touchable, Typography } from '../../../components/ui';
 import { usePhoneTimeFormatter } from '../../../hooks/useTimeFormatter';
-import { joinCaption } from '../../../utils/text';
+import { joinCaption, removeBlankLines } from '../../../utils/text';
 
 interface NotificationRowProps {
   notification: Notification;
@@ -25,7 +25,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <ItemRow
           leading={<TopicIcon topic={topic} />}
           title={title}
-          subtitle={body}
+          subtitle={removeBlankLines(body)}
           subtitleLineCount={3}
           trailing={
             <View className="items-end gap-1.5">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ItemRow, Touchable, Typography } from '../../../../components/ui';
 import { useManagedSpace } from '../../../../hooks/manager/useManagedSpace';
 import { useTimeFormatter } from '../../../../hooks/useTimeFormatter';
-import { capitalizeText, joinCaption } from '../../../../utils/text';
+import { capitalizeText, joinCaption, removeBlankLines } from '../../../../utils/text';
 
 interface AnnouncementRowProps {
   announcement: Announcement;
@@ -33,7 +33,7 @@ export function AnnouncementRow({ announcement, onPress }: AnnouncementRowProps)
           )}
         />
         <Typography numberOfLines={3} className="mx-4 mb-4">
-          {body}
+          {removeBlankLines(body)}
         </Typography>
       </Touchable>
     </Card>
