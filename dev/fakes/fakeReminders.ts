@@ -1,6 +1,6 @@
 import type { Reminder, RemindersGateway } from '../../src/gateways/reminders';
 
-export interface FakeReminders extends RemindersGateway {
+interface FakeReminders extends RemindersGateway {
   listReminders(): Reminder[];
 }
 

@@ -1,2 +1,1 @@
-export type { Actuation, LockFaults, WifiNetwork } from './lockDevice';
 export * from './LockSimulator';

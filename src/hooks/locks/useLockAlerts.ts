@@ -7,7 +7,7 @@ import { findLockIssue, type LockIssue } from '../../utils/lockIssue';
 import { useNow } from '../useNow';
 import { useTimeFormatter } from '../useTimeFormatter';
 
-export interface LockAlert {
+interface LockAlert {
   lockId: string;
   issue: LockIssue;
   message: string;

@@ -22,7 +22,7 @@ const ACCESS_POINT_PAIRING_TIMEOUT_MS = 5 * MINUTE_MS;
 const SERVER_ATTEMPT_OPTIONS = { timeoutMs: 8000 };
 const RETRY_DELAY_MS = 1000;
 
-export type PairingRequest = Omit<CallableRequest<'pairLock'>, 'offer'>;
+type PairingRequest = Omit<CallableRequest<'pairLock'>, 'offer'>;
 export type PairingPeer = 'lock' | 'server';
 
 export async function pairOverBluetooth(

@@ -9,7 +9,7 @@ import type { Room } from '../rooms/room';
 
 const REFUND_CUTOFF_MS = 2 * HOUR_MS;
 
-export interface Refund {
+interface Refund {
   refundMinutes: number;
   /** The part of `refundMinutes` that returns as this month's allowance. */
   allowanceMinutes: number;

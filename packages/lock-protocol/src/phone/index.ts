@@ -7,7 +7,7 @@ export * from './relay';
 export type { GetRandomBytes } from '../crypto/keys';
 export { decodeBase64, encodeBase64 } from '../encoding/text';
 export * from '../LockProtocolError';
-export type { LockDenialReason, WifiStatus } from '../messages/commands';
+export type { LockDenialReason } from '../messages/commands';
 export { getTokenTimeDenial } from '../messages/tokens';
 export * from '../serial';
 export * from '../transport/bluetooth';

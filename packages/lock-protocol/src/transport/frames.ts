@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import { createMalformedError } from '../encoding/codec';
 
-export const MAX_MESSAGE_LENGTH = 12_288;
+const MAX_MESSAGE_LENGTH = 12_288;
 const PREFIX_LENGTH = 2;
 export const MAX_FRAME_LENGTH = PREFIX_LENGTH + MAX_MESSAGE_LENGTH;
 
