@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { insertDoor, insertGrant } from '../../dev/fixtures/documents';
+import { insertDoor, insertGrant, insertMember } from '../../dev/fixtures/documents';
 import { createManagedSite } from '../support/lockScreens';
 import { enterText, press, setSwitch } from '../support/testPhone';
 import { emulator } from '../support/testProject';
@@ -54,6 +54,16 @@ describe('doors', () => {
     expect(await listDocuments('doors')).toMatchObject([
       { allowsSharing: false, allowsGuestInternetOpening: false },
     ]);
+  });
+
+  it('gives its key to every member who lacks it', async () => {
+    const { space } = await openExistingDoor();
+    await Promise.all([insertMember(emulator, space), insertMember(emulator, space)]);
+
+    await press('Give everyone a key');
+    await press('Give keys');
+
+    expect(await screen.findByText('2 keys given')).toBeOnTheScreen();
   });
 
   it('revokes the keys of an archived door', async () => {

@@ -1,20 +1,12 @@
-import {
-  groupItems,
-  inferLocaleFromPhone,
-  splitIntoChunks,
-  type Device,
-  type Membership,
-} from '@soleira/domain';
+import { inferLocaleFromPhone, type Membership } from '@soleira/domain';
 import { FieldPath } from 'firebase-admin/firestore';
 
 import { queryDocuments } from '../firestore/documents';
+import { loadDevicesByUserId } from '../messaging/loadDevicesByUserId';
 import type { Recipient } from '../messaging/notifyUser';
 import type { ServerContext } from '../runtime/context';
 
 export const RECIPIENT_PAGE_SIZE = 300;
-/** Firestore's limit for the values of an `in` filter. */
-const USERS_PER_DEVICE_QUERY = 30;
-const MAX_DEVICES_PER_QUERY = 1000;
 
 /** Reads one page outside any transaction, so delivery does not lock the members' balances. */
 export function listActiveMemberships(
@@ -39,27 +31,11 @@ export async function listRecipients(
   memberships: Membership[]
 ): Promise<Recipient[]> {
   const userIds = memberships.map(({ userId }) => userId);
-  const deviceLists = await Promise.all(
-    splitIntoChunks(userIds, USERS_PER_DEVICE_QUERY).map((chunk) =>
-      listSignedInDevices(context, chunk)
-    )
-  );
-  const devicesByUserId = groupItems(deviceLists.flat(), (device) => device.userId);
+  const devicesByUserId = await loadDevicesByUserId(context, userIds);
 
   return memberships.map(({ userId, phone }) => ({
     userId,
     locale: inferLocaleFromPhone(phone),
     devices: devicesByUserId.get(userId) ?? [],
   }));
-}
-
-function listSignedInDevices(
-  { firestore, collections }: ServerContext,
-  userIds: string[]
-): Promise<Device[]> {
-  const query = collections.devices
-    .where('userId', 'in', userIds)
-    .where('revokedAt', '==', null)
-    .limit(MAX_DEVICES_PER_QUERY);
-  return queryDocuments({ firestore }, query);
 }

@@ -10,7 +10,7 @@ import {
 
 import { addGrantAuditEntry } from './addGrantAuditEntry';
 import { changeGrantSchedule } from './changeGrantSchedule';
-import { buildGrantContent, notifyHolders } from './grantNotifications';
+import { buildNewKeyContent, notifyHolders } from './grantNotifications';
 import { listActiveDoorGrants } from './grantQueries';
 import { requireManagedDoor } from '../doors/managedDoors';
 import { requireDocument } from '../firestore/documents';
@@ -48,9 +48,7 @@ export function grantDoor(
     });
     scope.transaction.create(scope.collections.grants.doc(grant.id), grant);
     addGrantAuditEntry(scope, grant, 'grant_created', schedule ? { schedule } : {});
-    await notifyHolders(scope, [grant], (grants) =>
-      buildGrantContent(grants, 'key_granted', 'grantedTitle')
-    );
+    await notifyHolders(scope, [grant], buildNewKeyContent);
     return { grantId: grant.id };
   });
 }

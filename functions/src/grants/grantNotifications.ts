@@ -32,6 +32,10 @@ export function buildGrantContent(
   };
 }
 
+export function buildNewKeyContent(grants: HolderGrants): NotificationContent {
+  return buildGrantContent(grants, 'key_granted', 'grantedTitle');
+}
+
 export function buildRevocationContent(grants: HolderGrants): NotificationContent {
   const wasAccepted = grants.some((grant) => grant.status === 'active');
   return buildGrantContent(grants, 'key_revoked', wasAccepted ? 'revokedTitle' : 'withdrawnTitle');

@@ -1,6 +1,7 @@
 import { createShare } from './createShare';
 import { expireGrants } from './expireGrants';
 import { grantDoor } from './grantDoor';
+import { grantDoorToMembers } from './grantDoorToMembers';
 import { inviteBookingGuest } from './inviteBookingGuest';
 import { respondInvitation } from './respondInvitation';
 import { revokeGrant } from './revokeGrant';
@@ -11,6 +12,9 @@ export function createGrantFunctions(builder: FunctionBuilder) {
   return {
     createShare: builder.buildCallable('createShare', createShare),
     grantDoor: builder.buildCallable('grantDoor', grantDoor),
+    grantDoorToMembers: builder.buildCallable('grantDoorToMembers', grantDoorToMembers, {
+      timeoutSeconds: 300,
+    }),
     inviteBookingGuest: builder.buildCallable('inviteBookingGuest', inviteBookingGuest),
     respondInvitation: builder.buildCallable('respondInvitation', respondInvitation),
     revokeGrant: builder.buildCallable('revokeGrant', revokeGrant),

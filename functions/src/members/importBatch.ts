@@ -2,7 +2,7 @@ import type { ImportRow } from '@soleira/domain';
 
 import { enrollMember, requireEnrollmentPlan, type EnrollmentRequest } from './enrollment';
 import { markExistingMembers } from './markExistingMembers';
-import { findDocument, findDocuments, updateDocument } from '../firestore/documents';
+import { findDocument, findDocumentsByIds, updateDocument } from '../firestore/documents';
 import { deriveId } from '../firestore/ids';
 import { addAuditEntry } from '../logs/addAuditEntry';
 import type { CallerContext } from '../runtime/context';
@@ -23,10 +23,7 @@ export async function importBatch(
     markExistingMembers(scope, spaceId, fileRows),
     findDocument(scope, auditReference),
   ]);
-  const users = await findDocuments(
-    scope,
-    nonMemberUserIds.map((userId) => collections.users.doc(userId))
-  );
+  const users = await findDocumentsByIds(scope, collections.users, nonMemberUserIds);
 
   const invitees = rows.flatMap(({ status, phone, displayName }) =>
     status === 'new' && phone && displayName

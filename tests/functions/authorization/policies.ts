@@ -73,6 +73,7 @@ export const POLICIES = [
       'getPeople',
       'getSpaceSummary',
       'grantDoor',
+      'grantDoorToMembers',
       'importMembers',
       'issueSetupToken',
       'pairLock',

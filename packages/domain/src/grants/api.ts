@@ -24,6 +24,7 @@ export const grantRequestSchemas = {
   respondInvitation: object({ grantId: idField, response: createEnumField(['accept', 'decline']) }),
   revokeGrant: object({ grantId: idField }),
   grantDoor: object({ doorId: idField, userId: idField, schedule: optionalScheduleField }),
+  grantDoorToMembers: object({ doorId: idField }),
   /** A null `schedule` clears it. */
   setGrantSchedule: object({
     grantId: idField,
@@ -37,6 +38,7 @@ export interface GrantResponses {
   respondInvitation: EmptyResponse;
   revokeGrant: EmptyResponse;
   grantDoor: { grantId: string };
+  grantDoorToMembers: { grantCount: number };
   setGrantSchedule: EmptyResponse;
 }
 

@@ -19,6 +19,7 @@ const AUDIT_ACTIONS = [
   'door_created',
   'door_updated',
   'door_archived',
+  'door_granted',
   'grant_created',
   'grant_updated',
   'grant_revoked',

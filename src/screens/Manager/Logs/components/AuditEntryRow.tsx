@@ -13,6 +13,7 @@ const ACTION_ICONS: Record<AuditAction, IconName> = {
   door_created: 'enter-outline',
   door_updated: 'enter-outline',
   door_archived: 'archive-outline',
+  door_granted: 'key-outline',
   grant_created: 'key-outline',
   grant_updated: 'key-outline',
   grant_revoked: 'close-circle-outline',

@@ -1,0 +1,110 @@
+import { createSharingScenario, OFFICE_HOURS } from './sharingScenario';
+import { insertGrant, insertMember, insertSpace } from '../../../dev/fixtures/documents';
+import { MAX_IN_FILTER_VALUES } from '../../../functions/src/firestore/documents';
+import { failTransaction } from '../../support/failTransaction';
+import { expectRefusal, INITIAL_TIME } from '../../support/testServer';
+
+const MULTI_PAGE_COUNT = MAX_IN_FILTER_VALUES + 5;
+
+/** Both the member and the manager already hold the door. */
+async function createBulkGrantScenario(options = {}) {
+  const scenario = await createSharingScenario(options);
+  const { server, space, manager, door } = scenario;
+  await insertGrant(server, manager, door);
+  return {
+    ...scenario,
+    grantDoorToMembers: () => server.callAs(manager, 'grantDoorToMembers', { doorId: door.id }),
+    insertMembers: (memberCount) =>
+      Promise.all(Array.from({ length: memberCount }, () => insertMember(server, space))),
+  };
+}
+
+describe('grantDoorToMembers', () => {
+  it('gives a member without the door a key that yields a token', async () => {
+    const { server, space, grantDoorToMembers } = await createBulkGrantScenario();
+    const newMember = await insertMember(server, space);
+
+    await grantDoorToMembers();
+
+    expect((await server.callAs(newMember, 'issueOpenTokens')).tokens).toHaveLength(1);
+  });
+
+  it("notifies only the new holder, in the holder's language", async () => {
+    const { server, space, grantDoorToMembers } = await createBulkGrantScenario();
+    const { userId } = await insertMember(server, space);
+
+    await grantDoorToMembers();
+
+    expect(await server.listDocuments('notifications')).toMatchObject([
+      { userId, title: 'You have a new key' },
+    ]);
+  });
+
+  it("keeps a holder's grant and its schedule", async () => {
+    const { server, space, door, grantDoorToMembers, listUserDocuments } =
+      await createBulkGrantScenario();
+    const holder = await insertMember(server, space);
+    const grant = await insertGrant(server, holder, door, { schedule: OFFICE_HOURS });
+
+    await grantDoorToMembers();
+
+    expect(await listUserDocuments('grants', holder)).toEqual([grant]);
+  });
+
+  it('gives their own key to a member who holds only a share', async () => {
+    const { insertColleague, grantDoorToMembers } = await createBulkGrantScenario();
+    await insertColleague();
+
+    expect(await grantDoorToMembers()).toEqual({ grantCount: 1 });
+  });
+
+  it('gives a suspended member a suspended key', async () => {
+    const { server, space, grantDoorToMembers, listUserDocuments } =
+      await createBulkGrantScenario();
+    const member = await insertMember(server, space, { status: 'suspended' });
+
+    await grantDoorToMembers();
+
+    expect(await listUserDocuments('grants', member)).toMatchObject([
+      { suspendedUserIds: [member.userId] },
+    ]);
+  });
+
+  it('skips removed members and the members of other spaces', async () => {
+    const { server, space, grantDoorToMembers } = await createBulkGrantScenario();
+    await insertMember(server, space, { status: 'removed' });
+    await insertMember(server, await insertSpace(server));
+
+    expect(await grantDoorToMembers()).toEqual({ grantCount: 0 });
+  });
+
+  it('writes one audit entry for several pages of members', async () => {
+    const { server, insertMembers, grantDoorToMembers } = await createBulkGrantScenario();
+    await insertMembers(MULTI_PAGE_COUNT);
+
+    await grantDoorToMembers();
+
+    expect(await server.listDocuments('auditEntries')).toMatchObject([{ action: 'door_granted' }]);
+  });
+
+  it('leaves each member one grant when called again after a failure', async () => {
+    const { server, insertMembers, grantDoorToMembers } = await createBulkGrantScenario();
+    await insertMembers(MULTI_PAGE_COUNT);
+    failTransaction(server, 1);
+    await expectRefusal(grantDoorToMembers(), 'unavailable', 'server_busy');
+
+    await grantDoorToMembers();
+
+    const listUserIds = async (collectionName) =>
+      (await server.listDocuments(collectionName)).map(({ userId }) => userId).sort();
+    expect(await listUserIds('grants')).toEqual(await listUserIds('memberships'));
+  });
+
+  it('refuses an archived door', async () => {
+    const { grantDoorToMembers } = await createBulkGrantScenario({
+      doorFields: { archivedAt: INITIAL_TIME },
+    });
+
+    await expectRefusal(grantDoorToMembers(), 'failed-precondition', 'door_archived');
+  });
+});
