@@ -13,9 +13,9 @@ async function captureCoworkingDoors(preview: Preview) {
   await captureScreen('list');
   await tap(seed.doors.ipe.name);
   await captureScreen('door');
-  await tap(t('grantAll.action'));
+  await tap(t('bulkGrant.action'));
   await captureScreen('give-everyone');
-  await tap(t('grantAll.confirm'));
+  await tap(t('bulkGrant.confirm'));
   await tap(t('form.room'));
   await captureScreen('room-choice');
   await tap(seed.rooms.ipe.name);

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import {
   assertDoorNotArchived,
   buildMemberGrant,
+  splitIntoChunks,
   type CallableRequest,
   type CallableResponse,
-  type Door,
+  type Grant,
   type Membership,
 } from '@soleira/domain';
 
@@ -17,10 +18,11 @@ import {
   queryDocuments,
   queryPages,
 } from '../firestore/documents';
-import { loadDevicesByUserId } from '../messaging/loadDevicesByUserId';
-import { addNotification, type Recipient } from '../messaging/notifyUser';
-import type { CallerContext, ServerContext } from '../runtime/context';
+import { addNotification, findRecipients } from '../messaging/notifyUser';
+import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
+
+export const MEMBER_PAGE_SIZE = 150;
 
 /** Each page commits by itself and skips the holders, so calling again finishes the work. */
 export async function grantDoorToMembers(
@@ -29,20 +31,33 @@ export async function grantDoorToMembers(
 ): Promise<CallableResponse<'grantDoorToMembers'>> {
   const { spaceId } = (await requireManagedDoor(context, doorId)).door;
   const membershipQuery = context.collections.memberships.where('spaceId', '==', spaceId);
-  let grantCount = 0;
 
-  for await (const page of queryPages(membershipQuery, MAX_IN_FILTER_VALUES)) {
-    const hasAuditEntry = grantCount > 0;
-    grantCount += await runTransaction(context, async (scope) => {
-      const { door } = await requireManagedDoor(scope, doorId);
-      assertDoorNotArchived(door);
-      const memberships = await listMembersWithoutGrant(scope, doorId, page);
-      await addMemberGrants(scope, door, memberships);
-      if (memberships.length > 0 && !hasAuditEntry) addDoorAuditEntry(scope, door, 'door_granted');
-      return memberships.length;
-    });
+  let grantCount = 0;
+  for await (const page of queryPages(membershipQuery, MEMBER_PAGE_SIZE)) {
+    grantCount += await runTransaction(context, (scope) => grantPage(scope, doorId, page));
   }
   return { grantCount };
+}
+
+async function grantPage(
+  scope: TransactionScope<CallerContext>,
+  doorId: string,
+  page: Membership[]
+): Promise<number> {
+  const { transaction, collections, caller, now } = scope;
+  const { door } = await requireManagedDoor(scope, doorId);
+  assertDoorNotArchived(door);
+  const memberships = await listMembersWithoutGrant(scope, doorId, page);
+  if (memberships.length === 0) return 0;
+
+  const creationFields = { createdBy: caller.userId, createdAt: now };
+  const grants = memberships.map((membership) =>
+    buildMemberGrant(membership, door, { id: randomUUID(), ...creationFields })
+  );
+  for (const grant of grants) transaction.create(collections.grants.doc(grant.id), grant);
+  addDoorAuditEntry(scope, door, 'door_granted', { memberCount: grants.length });
+  await notifyNewHolders(scope, grants);
+  return grants.length;
 }
 
 async function listMembersWithoutGrant(
@@ -55,47 +70,27 @@ async function listMembersWithoutGrant(
   const grantQuery = scope.collections.grants
     .where('doorId', '==', doorId)
     .where('type', '==', 'membership')
-    .where('status', '==', 'active')
-    .where('userId', 'in', userIds);
+    .where('status', '==', 'active');
   // Reading the memberships again makes a concurrent removal or suspension conflict.
-  const [memberships, grants] = await Promise.all([
+  const [memberships, ...grantLists] = await Promise.all([
     findDocumentsByIds(scope, scope.collections.memberships, membershipIds),
-    queryDocuments(scope, grantQuery),
+    ...splitIntoChunks(userIds, MAX_IN_FILTER_VALUES).map((chunk) =>
+      queryDocuments(scope, grantQuery.where('userId', 'in', chunk))
+    ),
   ]);
 
-  const holderIds = new Set(grants.map(({ userId }) => userId));
+  const holderIds = new Set(grantLists.flat().map(({ userId }) => userId));
   return memberships.filter(({ status, userId }) => status !== 'removed' && !holderIds.has(userId));
 }
 
-async function addMemberGrants(
+async function notifyNewHolders(
   scope: TransactionScope<CallerContext>,
-  door: Door,
-  memberships: Membership[]
+  grants: Grant[]
 ): Promise<void> {
-  const userIds = memberships.map(({ userId }) => userId);
-  const recipients = await listRecipients(scope, userIds);
-
-  for (const membership of memberships) {
-    const grant = buildMemberGrant(membership, door, {
-      id: randomUUID(),
-      createdBy: scope.caller.userId,
-      createdAt: scope.now,
-    });
-    scope.transaction.create(scope.collections.grants.doc(grant.id), grant);
+  const userIds = grants.map(({ userId }) => userId).filter((id) => id !== scope.caller.userId);
+  const recipients = await findRecipients(scope, userIds);
+  for (const grant of grants) {
     const recipient = recipients.find(({ userId }) => userId === grant.userId);
     if (recipient) addNotification(scope, recipient, buildNewKeyContent([grant]));
   }
-}
-
-async function listRecipients(context: ServerContext, userIds: string[]): Promise<Recipient[]> {
-  const { firestore, collections } = context;
-  const [users, devicesByUserId] = await Promise.all([
-    findDocumentsByIds({ firestore }, collections.users, userIds),
-    loadDevicesByUserId(context, userIds),
-  ]);
-  return users.map(({ id: userId, locale }) => ({
-    userId,
-    locale,
-    devices: devicesByUserId.get(userId) ?? [],
-  }));
 }

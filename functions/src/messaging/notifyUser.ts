@@ -7,7 +7,8 @@ import {
   type NotificationTopic,
 } from '@soleira/domain';
 
-import { findDocument, queryDocuments } from '../firestore/documents';
+import { loadDevicesByUserId } from './loadDevicesByUserId';
+import { findDocument, findDocumentsByIds, queryDocuments } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 import type { TransactionScope } from '../runtime/transaction';
 
@@ -44,6 +45,23 @@ export async function findRecipient(
     queryDocuments({ firestore }, deviceQuery),
   ]);
   return user && { userId, locale: user.locale, devices };
+}
+
+/** Like `findRecipient`, without a request per user. */
+export async function findRecipients(
+  context: ServerContext,
+  userIds: string[]
+): Promise<Recipient[]> {
+  const { firestore, collections } = context;
+  const [users, devicesByUserId] = await Promise.all([
+    findDocumentsByIds({ firestore }, collections.users, userIds),
+    loadDevicesByUserId(context, userIds),
+  ]);
+  return users.map(({ id: userId, locale }) => ({
+    userId,
+    locale,
+    devices: devicesByUserId.get(userId) ?? [],
+  }));
 }
 
 /** Writes the Inbox item in the transaction and queues a push for each of the recipient's devices. */

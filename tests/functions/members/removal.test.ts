@@ -118,6 +118,18 @@ describe('removing a member', () => {
   });
 });
 
+describe('a member who deletes their account', () => {
+  it('has the holders of their shares notified', async () => {
+    const { server, colleague, guest } = await createShareChainScenario();
+
+    await server.callAs(colleague, 'deleteAccount');
+
+    expect(await server.listDocuments('notifications')).toMatchObject([
+      { userId: guest.userId, topic: 'key_revoked' },
+    ]);
+  });
+});
+
 describe('inviting a removed member again', () => {
   it('gives them a key and leaves their earlier shares revoked', async () => {
     const { member, colleague, guest, updateMember, inviteMember, countTokens } =

@@ -12,19 +12,19 @@ export function BulkGrantSheet({ door, onClose }: { door: Door; onClose: () => v
   const { spaceKind } = useManagedSpace(door.spaceId);
   const submission = useBulkGrant(door.id, (count) => {
     onClose();
-    showToast(t('grantAll.done', { count }));
+    showToast(t('bulkGrant.done', { count }));
   });
 
   return (
     <ConfirmSubmissionSheet
-      title={t('grantAll.title', { name: door.name })}
-      message={t(`grantAll.message.${spaceKind}`)}
-      label={t('grantAll.confirm')}
+      title={t('bulkGrant.title', { name: door.name })}
+      message={t(`bulkGrant.message.${spaceKind}`)}
+      label={t('bulkGrant.confirm')}
       variant="primary"
       submission={submission}
       onClose={onClose}>
-      {door.roomId !== null && <Banner tone="warning" message={t('grantAll.roomWarning')} />}
-      <Banner tone="warning" message={t('grantAll.warning')} />
+      {door.roomId !== null && <Banner tone="warning" message={t('bulkGrant.roomWarning')} />}
+      <Banner tone="warning" message={t('bulkGrant.warning')} />
     </ConfirmSubmissionSheet>
   );
 }

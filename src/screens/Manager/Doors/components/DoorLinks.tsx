@@ -29,7 +29,7 @@ export function DoorLinks({ door }: { door: Door }) {
         />
         <ItemRow
           icon="key-outline"
-          title={t('grantAll.action')}
+          title={t('bulkGrant.action')}
           onPress={() => setIsConfirmingGrant(true)}
           isDisabled={!isOnline}
         />
