@@ -12,9 +12,6 @@ import {
 
 import { encodeTimeFields } from './collections';
 
-/** Firestore's limit for the values of an `in` filter. */
-export const MAX_IN_FILTER_VALUES = 30;
-
 /** A request context reads directly; a transaction scope reads through its transaction. */
 interface DocumentReader {
   firestore: Firestore;

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   assertDoorNotArchived,
   buildMemberGrant,
-  splitIntoChunks,
   type CallableRequest,
   type CallableResponse,
   type Grant,
@@ -12,12 +11,7 @@ import {
 
 import { buildNewKeyContent } from './grantNotifications';
 import { addDoorAuditEntry, requireManagedDoor } from '../doors/managedDoors';
-import {
-  findDocumentsByIds,
-  MAX_IN_FILTER_VALUES,
-  queryDocuments,
-  queryPages,
-} from '../firestore/documents';
+import { findDocumentsByIds, queryDocuments, queryPages } from '../firestore/documents';
 import { addNotification, findRecipients } from '../messaging/notifyUser';
 import type { CallerContext } from '../runtime/context';
 import { runTransaction, type TransactionScope } from '../runtime/transaction';
@@ -66,20 +60,21 @@ async function listMembersWithoutGrant(
   page: Membership[]
 ): Promise<Membership[]> {
   const membershipIds = page.map(({ id }) => id);
-  const userIds = page.map(({ userId }) => userId);
+  const userIds = page.map(({ userId }) => userId).sort();
+  // A membership's id ends in the user's, so a page covers one range of user ids.
   const grantQuery = scope.collections.grants
     .where('doorId', '==', doorId)
     .where('type', '==', 'membership')
-    .where('status', '==', 'active');
+    .where('status', '==', 'active')
+    .where('userId', '>=', userIds[0])
+    .where('userId', '<=', userIds.at(-1));
   // Reading the memberships again makes a concurrent removal or suspension conflict.
-  const [memberships, ...grantLists] = await Promise.all([
+  const [memberships, grants] = await Promise.all([
     findDocumentsByIds(scope, scope.collections.memberships, membershipIds),
-    ...splitIntoChunks(userIds, MAX_IN_FILTER_VALUES).map((chunk) =>
-      queryDocuments(scope, grantQuery.where('userId', 'in', chunk))
-    ),
+    queryDocuments(scope, grantQuery),
   ]);
 
-  const holderIds = new Set(grantLists.flat().map(({ userId }) => userId));
+  const holderIds = new Set(grants.map(({ userId }) => userId));
   return memberships.filter(({ status, userId }) => status !== 'removed' && !holderIds.has(userId));
 }
 

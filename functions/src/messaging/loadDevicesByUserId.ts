@@ -1,8 +1,10 @@
 import { groupItems, splitIntoChunks, type Device } from '@soleira/domain';
 
-import { MAX_IN_FILTER_VALUES, queryDocuments } from '../firestore/documents';
+import { queryDocuments } from '../firestore/documents';
 import type { ServerContext } from '../runtime/context';
 
+/** Firestore's limit for the values of an `in` filter. */
+const MAX_IN_FILTER_VALUES = 30;
 const MAX_DEVICES_PER_QUERY = 1000;
 
 /** Reads the signed-in devices of many users, outside any transaction. */
